@@ -7,6 +7,7 @@ function createProject(platform) {
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
+    testEnvironment: '<rootDir>/test/timeZoneEnvironment.js',
     testPathIgnorePatterns: ['/node_modules/', '<rootDir>/e2e/'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
