@@ -39,6 +39,10 @@ module.exports = defineConfig([
         'error',
         { checksVoidReturn: { attributes: false, properties: false } },
       ],
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       '@typescript-eslint/no-non-null-assertion': 'error',
       // Metro loads images and lazily evaluated screens through require().
       '@typescript-eslint/no-require-imports': [

@@ -1,5 +1,5 @@
 // Number formats shared by validation messages, buddy lines and screens.
-import { toTenths } from './numbers';
+import { roundToTenth, toTenths } from './numbers';
 
 const INTEGER_FORMAT = new Intl.NumberFormat('en-US');
 
@@ -8,14 +8,12 @@ export function formatInteger(value: number): string {
 }
 
 export function formatDecimal(value: number): string {
-  return value.toFixed(1);
+  return roundToTenth(value).toFixed(1).replace('-', '−');
 }
 
-/** Prefixes a plus or a typographic minus sign, except for 0.0. */
+/** Always shows the sign, except for 0.0. */
 export function formatChange(change: number): string {
-  const magnitude = formatDecimal(Math.abs(change));
-  if (toTenths(Math.abs(change)) === 0) return magnitude;
-  return `${change < 0 ? '−' : '+'}${magnitude}`;
+  return `${toTenths(change) > 0 ? '+' : ''}${formatDecimal(change)}`;
 }
 
 export function formatKg(weightKg: number): string {
@@ -41,4 +39,12 @@ export function formatCount(
 
 export function formatDayCount(dayCount: number): string {
   return formatCount(dayCount, 'day');
+}
+
+/** A missing value is shown as a dash, never as zero. */
+export function formatOptional(
+  value: number | null,
+  formatValue: (value: number) => string
+): string {
+  return value === null ? '–' : formatValue(value);
 }

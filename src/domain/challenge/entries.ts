@@ -3,6 +3,7 @@ import {
   countDaysBetween,
   type DatedRow,
   filterByDateRange,
+  findByDate,
   type LocalDate,
 } from '../calendar';
 import {
@@ -15,6 +16,8 @@ import { getCurrentDate } from './timeline';
 import type {
   Challenge,
   ChallengeRecord,
+  EntryInput,
+  WaistEntry,
   WeightEntry,
   WeightHistory,
 } from './types';
@@ -29,6 +32,13 @@ export function getCurrentWeightKg({
   weightEntries,
 }: WeightHistory): number {
   return weightEntries.at(-1)?.weightKg ?? challenge.startWeightKg;
+}
+
+export function getCurrentWaistCm({
+  challenge,
+  waistEntries,
+}: ChallengeRecord): number {
+  return waistEntries.at(-1)?.waistCm ?? challenge.startWaistCm;
 }
 
 /** Returns the latest entry before `date`. `entries` must be sorted by date. */
@@ -63,7 +73,7 @@ export function getMeanWeightKg(
 }
 
 /** Returns the latest entry within 7 days that differs by more than 3 kg. */
-export function findConflictingEntry(
+function findConflictingEntry(
   entries: WeightEntry[],
   date: LocalDate,
   weightKg: number
@@ -77,6 +87,26 @@ export function findConflictingEntry(
       Math.abs(subtractExactly(weightKg, entry.weightKg)) >
       MAX_PLAUSIBLE_CHANGE_KG
   );
+}
+
+export interface SaveConcerns {
+  replacedWeight?: WeightEntry;
+  replacedWaist?: WaistEntry;
+  conflictingEntry?: WeightEntry;
+}
+
+/** Returns what the user must confirm before `entry` is saved, or null. */
+export function findSaveConcerns(
+  { weightEntries, waistEntries }: ChallengeRecord,
+  { date, weightKg, waistCm }: EntryInput
+): SaveConcerns | null {
+  const concerns = {
+    replacedWeight: findByDate(weightEntries, date),
+    replacedWaist:
+      waistCm === null ? undefined : findByDate(waistEntries, date),
+    conflictingEntry: findConflictingEntry(weightEntries, date, weightKg),
+  };
+  return Object.values(concerns).some(Boolean) ? concerns : null;
 }
 
 export function canDeleteEntry(challenge: Challenge, date: LocalDate): boolean {

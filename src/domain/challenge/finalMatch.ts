@@ -2,7 +2,7 @@ import { compareSides } from '../match/scoring';
 import { subtractExactly, toTenths } from '../numbers';
 import { getCurrentWeightKg } from './entries';
 import { getBuddyDay } from './timeline';
-import type { ChallengeRecord, Verdict, WaistEntry, Winner } from './types';
+import type { ChallengeRecord, WaistEntry, Winner } from './types';
 
 export interface Bout {
   /** Null when the user has no value and forfeits. */

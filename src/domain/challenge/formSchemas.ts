@@ -23,6 +23,9 @@ export const entrySchema = z.object({
   ),
 });
 
+export type EntryTexts = z.input<typeof entrySchema>;
+export type EntryValues = z.output<typeof entrySchema>;
+
 export const startMeasurementsSchema = z.pipe(
   z.object({
     heightCm: createMeasurementSchema('height', 'Height'),

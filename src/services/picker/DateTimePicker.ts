@@ -1,15 +1,15 @@
 import type { ComponentType } from 'react';
 
 export interface DateTimePickerProps {
-  isVisible: boolean;
   mode: 'date' | 'time';
   title: string;
   value: Date;
   minimumDate?: Date;
   maximumDate?: Date;
   onConfirm: (value: Date) => void;
-  onCancel: () => void;
+  /** Called after confirming and after cancelling. Must unmount the picker. */
+  onClose: () => void;
 }
 
-/** A modal picker. The caller hides it after `onConfirm` or `onCancel`. */
+/** A modal picker that opens when mounted. */
 export type DateTimePicker = ComponentType<DateTimePickerProps>;
