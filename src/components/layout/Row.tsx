@@ -1,0 +1,39 @@
+import { type FlexStyle, StyleSheet, View, type ViewProps } from 'react-native';
+
+import { SPACING } from '../../theme/tokens';
+
+interface RowProps extends ViewProps {
+  gap?: keyof typeof SPACING;
+  justify?: FlexStyle['justifyContent'];
+  /** Moves children that do not fit to a new line, as with large text. */
+  wraps?: boolean;
+}
+
+export function Row({
+  gap = 'sm',
+  justify,
+  wraps = false,
+  style,
+  ...viewProps
+}: RowProps) {
+  return (
+    <View
+      style={[
+        styles.row,
+        {
+          rowGap: SPACING[gap],
+          columnGap: SPACING[gap],
+          justifyContent: justify,
+        },
+        wraps && styles.wrapping,
+        style,
+      ]}
+      {...viewProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrapping: { flexWrap: 'wrap' },
+});

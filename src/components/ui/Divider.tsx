@@ -1,0 +1,8 @@
+import { View } from 'react-native';
+
+import { useColors } from '../../theme/useColors';
+
+export function Divider() {
+  const colors = useColors();
+  return <View style={{ height: 1, backgroundColor: colors.border }} />;
+}

@@ -1,0 +1,28 @@
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from './Card';
+import { Divider } from './Divider';
+
+interface ListCardProps {
+  children: ReactNode;
+}
+
+/** A card with a divider between its children. */
+export function ListCard({ children }: ListCardProps) {
+  const rows = Children.toArray(children).filter(isValidElement);
+  return (
+    <Card style={styles.card}>
+      {rows.map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: 0 },
+});

@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import ToastMessage, {
+  type ToastConfig,
+  type ToastConfigParams,
+} from 'react-native-toast-message';
+
+import { SCREEN_MARGIN, SPACING } from '../../theme/tokens';
+import { useColors } from '../../theme/useColors';
+import { Card } from './Card';
+import { IconCircle } from './IconCircle';
+import { Text } from './Text';
+
+interface ToastContent {
+  title: string;
+  message?: string;
+  /** Defaults to a check mark. */
+  leading?: ReactNode;
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  card: ({ props }: ToastConfigParams<ToastContent>) => (
+    <ToastCard {...props} />
+  ),
+};
+
+export function showToast(content: ToastContent): void {
+  ToastMessage.show({ type: 'card', props: content });
+  AccessibilityInfo.announceForAccessibility(
+    `${content.title}. ${content.message ?? ''}`.trim()
+  );
+}
+
+export function showErrorToast(
+  title: string,
+  message = 'Please try again.'
+): void {
+  showToast({
+    title,
+    message,
+    leading: <IconCircle icon="alert" tone="danger" />,
+  });
+}
+
+/** Rendered once, above the navigator. */
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return (
+    <ToastMessage config={TOAST_CONFIG} topOffset={insets.top + SPACING.xs} />
+  );
+}
+
+function ToastCard({ title, message, leading }: ToastContent) {
+  const colors = useColors();
+  return (
+    <Card style={[styles.card, { borderColor: colors.border }]}>
+      {leading ?? <IconCircle icon="checkmark" tone="success" />}
+      <View style={styles.texts}>
+        <Text variant="bodyStrong">{title}</Text>
+        {message !== undefined && (
+          <Text variant="small" color="neutral">
+            {message}
+          </Text>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    gap: SPACING.md,
+    marginHorizontal: SCREEN_MARGIN - SPACING.xs,
+    borderWidth: 1,
+  },
+  texts: { flex: 1 },
+});

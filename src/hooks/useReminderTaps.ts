@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+
+import { useAppStore, useServices } from './useAppRuntime';
+import { useActiveRecord } from './useStoreValues';
+
+/** Opens Log when a reminder is tapped. */
+export function useReminderTaps(): void {
+  const { reminders } = useServices();
+  const navigation = useNavigation();
+  const record = useActiveRecord();
+  const updateClock = useAppStore('clock', state => state.updateClock);
+
+  const handleTap = useEffectEvent(() => {
+    // A tap can arrive before the foreground event, while `today` is still stale.
+    updateClock();
+    if (record) navigation.navigate('Log');
+  });
+
+  useEffect(() => reminders.addTapListener(() => handleTap()), [reminders]);
+}
