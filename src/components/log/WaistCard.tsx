@@ -1,0 +1,70 @@
+import { type Control, useFormState } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import type { LocalDate } from '../../domain/calendar';
+import type {
+  EntryTexts,
+  EntryValues,
+} from '../../domain/challenge/formSchemas';
+import type { WaistEntry } from '../../domain/challenge/types';
+import { formatCm } from '../../domain/quantityText';
+import { useToday } from '../../hooks/useStoreValues';
+import { formatAge } from '../../utils/dateText';
+import { FieldMessage } from '../forms/FieldMessage';
+import { MeasurementField } from '../forms/MeasurementField';
+import { Row } from '../layout/Row';
+import { Card } from '../ui/Card';
+import { IconCircle } from '../ui/IconCircle';
+import { Text } from '../ui/Text';
+
+interface WaistCardProps {
+  control: Control<EntryTexts, unknown, EntryValues>;
+  waistEntries: WaistEntry[];
+  date: LocalDate;
+}
+
+export const WAIST_HINT =
+  'Measure just above your hip bones, after breathing out. Once a week is enough.';
+
+export function WaistCard({ control, waistEntries, date }: WaistCardProps) {
+  const today = useToday();
+  const { errors } = useFormState({ control, name: 'waistCm' });
+  const latestEntry = waistEntries.findLast(entry => entry.date <= date);
+
+  return (
+    <Card>
+      <Row gap="md">
+        <IconCircle icon="body" tone="warning" />
+        <View style={styles.texts}>
+          <Text variant="bodyStrong">
+            Waist{' '}
+            <Text variant="caption" color="neutral">
+              optional
+            </Text>
+          </Text>
+          {latestEntry && (
+            <Text variant="small" color="neutral">
+              {formatCm(latestEntry.waistCm)},{' '}
+              {formatAge(latestEntry.date, today)}
+            </Text>
+          )}
+        </View>
+        <View style={styles.field}>
+          <MeasurementField
+            control={control}
+            name="waistCm"
+            label="Waist"
+            unit="cm"
+            variant="compact"
+          />
+        </View>
+      </Row>
+      <FieldMessage error={errors.waistCm?.message} hint={WAIST_HINT} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  texts: { flex: 1 },
+  field: { width: 106 },
+});
