@@ -1,0 +1,8 @@
+import type { AppParamList } from './routes';
+
+// Types useNavigation() throughout the app.
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends AppParamList {}
+  }
+}

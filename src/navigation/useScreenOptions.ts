@@ -1,0 +1,15 @@
+import type { StackNavigationOptions } from '@react-navigation/stack';
+import { useReducedMotion } from 'react-native-reanimated';
+
+/** Pages use the platform's transition and back gesture. Sheets slide up. */
+export function useScreenOptions(
+  kind: 'page' | 'sheet'
+): StackNavigationOptions {
+  const isMotionReduced = useReducedMotion();
+  return {
+    headerShown: false,
+    cardStyle: { flex: 1 },
+    ...(kind === 'sheet' && { animation: 'slide_from_bottom' }),
+    ...(isMotionReduced && { animation: 'none' }),
+  };
+}
