@@ -1,0 +1,7 @@
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+
+import { BrowserRoot } from './browser/BrowserRoot';
+import { PhoneRoot } from './PhoneRoot';
+
+registerRootComponent(Platform.OS === 'web' ? BrowserRoot : PhoneRoot);
