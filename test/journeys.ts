@@ -1,0 +1,43 @@
+// Sequences of user actions that several screen tests begin with.
+import { fillField, pressControl } from './renderApp';
+
+export async function completeOnboarding() {
+  await pressControl('I understand');
+  await pressControl('Continue');
+}
+
+export async function submitMeasurements({
+  height = '170',
+  weight = '70',
+  waist = '85',
+} = {}) {
+  await fillField('Height', height);
+  await fillField('Start weight', weight);
+  await fillField('Start waist', waist);
+  await pressControl('Continue');
+}
+
+export async function submitGoal(goalWeight = '65') {
+  await fillField('Goal weight', goalWeight);
+  await pressControl('Choose a buddy');
+}
+
+/** From a fresh install to the third setup step. */
+export async function reachBuddyStep() {
+  await completeOnboarding();
+  await submitMeasurements();
+  await submitGoal();
+}
+
+export async function logWeight(weight) {
+  await pressControl('Log weight');
+  await fillField('Weight', weight);
+  await pressControl('Save');
+}
+
+/** Starts on Settings. */
+export async function confirmDeleteAll(confirmationWord = 'DELETE') {
+  await pressControl('Delete all data');
+  await fillField('Type DELETE to confirm', confirmationWord);
+  await pressControl('Delete everything');
+}
