@@ -52,3 +52,49 @@ export function buildRecord({
     ),
   };
 }
+
+/** Returns buildRecord()'s `weights` for every day from 0 to `lastDayIndex`. */
+export function buildDailyWeights(lastDayIndex, getWeightKg) {
+  return Object.fromEntries(
+    Array.from({ length: lastDayIndex + 1 }, (_, dayIndex) => [
+      dayIndex,
+      Math.round(getWeightKg(dayIndex) * 10) / 10,
+    ])
+  );
+}
+
+/** Builds a stored row. By default it was read on the next day, so it is final. */
+export function buildActivityDay(
+  dayIndex,
+  { steps = null, activeKcal = null, distanceKm = null },
+  readDayIndex = dayIndex + 1
+) {
+  const readDate = getDateOfDay(readDayIndex);
+  return {
+    date: getDateOfDay(dayIndex),
+    steps,
+    activeKcal,
+    distanceKm,
+    syncedAt: toInstant(readDate).getTime(),
+    stepsReadDate: steps === null ? null : readDate,
+    kcalReadDate: activeKcal === null ? null : readDate,
+  };
+}
+
+/** Builds a challenge whose buddy has 5,000 steps and 200 kcal on every day. */
+export function buildMatchRecord(activityDays, recordOptions) {
+  const record = buildRecord(recordOptions);
+  return {
+    ...record,
+    activityDays,
+    buddyDays: record.buddyDays.map(day => ({
+      ...day,
+      steps: 5000,
+      activeKcal: 200,
+    })),
+  };
+}
+
+export function buildMatchContext(dayIndex, hasHealthAccess = true) {
+  return { today: getDateOfDay(dayIndex), hasHealthAccess };
+}

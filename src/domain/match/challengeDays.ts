@@ -1,5 +1,5 @@
 import type { BuddyDay } from '../buddy/types';
-import { findByDate, indexByDate, type LocalDate } from '../calendar';
+import { indexByDate, type LocalDate } from '../calendar';
 import { getCurrentDate } from '../challenge/timeline';
 import type { ChallengeRecord, Verdict } from '../challenge/types';
 import { getFinalKcal, getFinalSteps } from './activity';
@@ -66,7 +66,7 @@ export function getChallengeDay(
   date: LocalDate
 ): ChallengeDay {
   const days = listChallengeDays(record, context);
-  const day = findByDate(days, date) ?? days.at(-1);
+  const day = days.find(candidate => candidate.date >= date) ?? days.at(-1);
   if (!day) throw new RangeError('record.buddyDays must not be empty');
   return day;
 }

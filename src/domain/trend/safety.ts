@@ -20,12 +20,14 @@ function isRapidLoss(
   return getDaysAtMaxPace(lossKg, startWeightKg) > dayCount * MAX_PACE_FACTOR;
 }
 
-/** Considers the entries on or before `date`. */
+/** Considers the entries on or before `date`, and always that of day 0. */
 export function findSafetyConcern(
   { challenge, weightEntries }: WeightHistory,
   date: LocalDate
 ): SafetyConcern | null {
-  const latestEntry = weightEntries.findLast(entry => entry.date <= date);
+  const latestEntry = weightEntries.findLast(
+    entry => entry.date <= date || entry.date === challenge.startDate
+  );
   if (!latestEntry) return null;
   if (isUnderweight(latestEntry.weightKg, challenge.heightCm))
     return 'underweight';
