@@ -26,6 +26,9 @@ export async function createMemoryConnection() {
       return rows;
     },
 
+    /** Returns the database file. sql.js resets the connection's PRAGMAs. */
+    exportFile: () => Buffer.from(sqlite.export()),
+
     async execAsync(sql) {
       recordStatement(sql);
       sqlite.exec(sql);
@@ -69,4 +72,10 @@ export function dumpTables(connection) {
       connection.selectRows(`SELECT * FROM ${name}`),
     ])
   );
+}
+
+export function listPopulatedTables(connection) {
+  return Object.entries(dumpTables(connection))
+    .filter(([, rows]) => rows.length > 0)
+    .map(([name]) => name);
 }
