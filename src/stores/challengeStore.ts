@@ -20,7 +20,7 @@ import { deleteAllRows } from '../database/deleteAllRows';
 import type { SqlConnection } from '../database/SqlConnection';
 import type { CheerKey } from '../domain/buddy/cheerOptions';
 import { createCheer } from '../domain/buddy/cheers';
-import { assignLineKeys } from '../domain/buddy/dailyLine';
+import { assignLineKeys, hasDueLines } from '../domain/buddy/dailyLine';
 import { findByDate, type LocalDate } from '../domain/calendar';
 import { canDeleteEntry } from '../domain/challenge/entries';
 import { canEditSetup, getCurrentDate } from '../domain/challenge/timeline';
@@ -140,13 +140,19 @@ export function createChallengeStore(
         ),
 
       assignDueLines: async () => {
-        const record = selectActiveRecord(get());
-        if (!record) return;
-        const days = assignLineKeys(record, getToday());
-        if (days.length === 0) return;
-        await commitChange(connection =>
-          buddyDayRepository.saveRows(connection, record.challenge.id, days)
-        );
+        const activeRecord = selectActiveRecord(get());
+        if (!activeRecord || !hasDueLines(activeRecord, getToday())) return;
+        await commitChange(async connection => {
+          // A change queued earlier may have added an entry or ended the challenge.
+          const record = selectActiveRecord(get());
+          if (!record) return;
+          const days = assignLineKeys(record, getToday());
+          await buddyDayRepository.saveRows(
+            connection,
+            record.challenge.id,
+            days
+          );
+        });
       },
 
       saveEntry: ({ date, weightKg, waistCm }) =>

@@ -16,7 +16,7 @@ const SLACKING_STEP_FACTOR = 0.5;
 const MAX_NOISE_TENTHS = 2;
 
 /** Evaluates `curve` at `elapsedShare`, from 0 to 1. */
-export function interpolateLossShare(
+function interpolateLossShare(
   curve: CurvePoint[],
   elapsedShare: number
 ): number {

@@ -20,6 +20,15 @@ function selectPool(
   return voice.dailyLines[mood][trend];
 }
 
+/** True when a reached day has no `lineKey`. */
+export function hasDueLines(
+  { challenge, buddyDays }: ChallengeRecord,
+  today: LocalDate
+): boolean {
+  const currentDate = getCurrentDate(challenge, today);
+  return buddyDays.some(day => day.lineKey === null && day.date <= currentDate);
+}
+
 /** Returns the reached days that had no `lineKey`, each with its new key. */
 export function assignLineKeys(
   record: ChallengeRecord,
