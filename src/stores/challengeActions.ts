@@ -37,9 +37,11 @@ export function createChallengeActions(
       context: MatchContext
     ) => ChallengeRecord
   ) {
+    // Read first: values synced before midnight count only for an unfinished day.
+    const { today } = clock.getState();
     await health.getState().syncActivity();
     const context = {
-      today: clock.getState().today,
+      today,
       hasHealthAccess: selectHasHealthAccess(health.getState()),
     };
     await challenge

@@ -18,6 +18,8 @@ interface HealthState {
   syncActivity: () => Promise<void>;
   /** Shows the system prompt, and starts a sync when access is granted. */
   requestAccess: () => Promise<HealthPermission>;
+  /** Ignores the answers to the sync that is in flight. */
+  discardRunningSync: () => void;
 }
 
 export type HealthStore = StoreApi<HealthState>;
@@ -31,60 +33,86 @@ export function createHealthStore(
   { clock, healthSource }: AppServices,
   challengeStore: ChallengeStore
 ): HealthStore {
-  /** Keyed by challenge and date. Overlapping requests share one read. */
-  const runningSyncs = new Map<string, Promise<void>>();
+  /**
+   * Requests with the same `key` (challenge and date) share this sync. Another
+   * key supersedes it, so a slow read never overwrites a newer one.
+   */
+  let runningSync: { key: string; promise: Promise<void> } | null = null;
+  let discardCount = 0;
 
-  async function importActivity(record: ChallengeRecord, readAt: Date) {
+  function discardRunningSync() {
+    runningSync = null;
+    discardCount += 1;
+  }
+
+  async function readActivity(record: ChallengeRecord, readAt: Date) {
     const dates = listDatesToSync(record, toLocalDate(readAt));
     const [dateFrom, dateTo] = [dates.at(0), dates.at(-1)];
-    if (!dateFrom || !dateTo) return;
+    if (!dateFrom || !dateTo) return [];
     const readings = await pTimeout(
       healthSource.readActivityDays(dateFrom, dateTo),
       READ_TIMEOUT
     );
-    await challengeStore.getState().saveReadings(
-      record.challenge.id,
-      readings.filter(reading => dates.includes(reading.date)),
-      readAt
-    );
+    return readings.filter(reading => dates.includes(reading.date));
   }
 
   return createStore<HealthState>((set, get) => {
+    async function importActivity(
+      record: ChallengeRecord | null,
+      readAt: Date,
+      isDiscarded: () => boolean
+    ) {
+      const permission = await pTimeout(
+        healthSource.getPermissionStatus(),
+        READ_TIMEOUT
+      );
+      if (isDiscarded()) return;
+      set({ permission });
+      if (!record || permission !== 'granted') return;
+      const readings = await readActivity(record, readAt);
+      if (isDiscarded()) return;
+      await challengeStore
+        .getState()
+        .saveReadings(record.challenge.id, readings, readAt);
+    }
+
     async function runSync(record: ChallengeRecord | null, readAt: Date) {
+      const initialDiscardCount = discardCount;
+      const isDiscarded = () => discardCount !== initialDiscardCount;
       set({ syncStatus: 'syncing' });
-      try {
-        const permission = await pTimeout(
-          healthSource.getPermissionStatus(),
-          READ_TIMEOUT
-        );
-        set({ permission });
-        if (record && permission === 'granted')
-          await importActivity(record, readAt);
-        set({ syncStatus: 'idle' });
-      } catch {
-        set({ syncStatus: 'failed' });
-      }
+      const [{ status }] = await Promise.allSettled([
+        importActivity(record, readAt, isDiscarded),
+      ]);
+      // The callers of a superseded sync wait for the one that superseded it.
+      if (isDiscarded()) return runningSync?.promise;
+      runningSync = null;
+      set({ syncStatus: status === 'fulfilled' ? 'idle' : 'failed' });
     }
 
     return {
       permission: null,
       syncStatus: 'idle',
+      discardRunningSync,
 
       syncActivity: () => {
         const record = selectActiveRecord(challengeStore.getState());
         const now = clock.getNow();
         const key = `${record?.challenge.id}:${toLocalDate(now)}`;
-        const sync =
-          runningSyncs.get(key) ??
-          runSync(record, now).finally(() => runningSyncs.delete(key));
-        runningSyncs.set(key, sync);
-        return sync;
+        if (runningSync?.key !== key) {
+          discardRunningSync();
+          runningSync = { key, promise: runSync(record, now) };
+        }
+        return runningSync.promise;
       },
 
       requestAccess: async () => {
         const permission = await healthSource.requestPermission();
         set({ permission });
-        if (permission === 'granted') void get().syncActivity();
+        if (permission === 'granted') {
+          // A sync in flight may have read the permission before it was granted.
+          discardRunningSync();
+          void get().syncActivity();
+        }
         return permission;
       },
     };

@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+
 import type { AppServices } from '../services/AppServices';
 import type { AppStores } from './appStores';
 
@@ -6,8 +8,15 @@ export function createLifecycleActions(
   { database, healthSource, reminders }: AppServices,
   { challenge, clock, feedback, health, premium, reminder, settings }: AppStores
 ) {
-  /** Before onboarding ends, nothing is read from the device, so the tables stay empty. */
-  const isOnboarded = () => settings.getState().settings.isOnboardingComplete;
+  const deletionMutex = new Mutex();
+
+  /**
+   * From the start of a deletion until onboarding ends, nothing is read from the
+   * device, so the tables stay empty.
+   */
+  const canRefresh = () =>
+    settings.getState().settings.isOnboardingComplete &&
+    !deletionMutex.isLocked();
 
   /** Loads stored data only. It never waits for the health source or the store. */
   async function launchApp() {
@@ -36,13 +45,13 @@ export function createLifecycleActions(
   }
 
   async function refreshPlan() {
-    if (isOnboarded()) await premium.getState().refreshPlan();
+    if (canRefresh()) await premium.getState().refreshPlan();
   }
 
   /** Never rejects. A step that fails runs again on the next refresh. */
   async function refreshApp() {
     clock.getState().updateClock();
-    if (!isOnboarded()) return;
+    if (!canRefresh()) return;
     await Promise.allSettled([
       refreshToday(),
       refreshPlan(),
@@ -57,7 +66,7 @@ export function createLifecycleActions(
     void refreshApp();
   }
 
-  async function deleteAllData() {
+  async function runDeletion() {
     premium.getState().discardPendingRequests();
     await challenge.getState().emptyDatabase();
     await Promise.all([
@@ -66,6 +75,7 @@ export function createLifecycleActions(
     ]);
     // Last, because it leaves Settings, where a failed deletion can be retried.
     await settings.getState().deleteSettings();
+    health.getState().discardRunningSync();
     premium.setState(premium.getInitialState());
     health.setState(health.getInitialState());
     feedback.setState(feedback.getInitialState());
@@ -78,6 +88,6 @@ export function createLifecycleActions(
     refreshPlan,
     refreshApp,
     completeOnboarding,
-    deleteAllData,
+    deleteAllData: () => deletionMutex.runExclusive(runDeletion),
   };
 }

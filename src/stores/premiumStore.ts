@@ -5,7 +5,7 @@ import {
   findEntitlement,
   saveEntitlement,
 } from '../database/entitlementRepository';
-import { getValidPlan } from '../domain/premium/entitlement';
+import { type Entitlement, getValidPlan } from '../domain/premium/entitlement';
 import type { Plan, Product, PurchaseOutcome } from '../domain/premium/plans';
 import type { AppServices } from '../services/AppServices';
 
@@ -16,6 +16,8 @@ const RESTORE_TIMEOUT = { milliseconds: 60_000 };
 interface PremiumState {
   /** Null for a free user. */
   plan: Plan | null;
+  /** The store's latest answer, from which `plan` is derived. */
+  entitlement: Entitlement | null;
   loadCachedPlan: () => Promise<void>;
   /** Asks the store, and falls back to the cache when it is unreachable. */
   refreshPlan: () => Promise<void>;
@@ -34,17 +36,22 @@ export function createPremiumStore({
   database,
 }: AppServices): PremiumStore {
   let discardCount = 0;
-  let answerCount = 0;
+  /** A later query, purchase or restore outdates a query that is in flight. */
+  let revision = 0;
 
   return createStore<PremiumState>((set, get) => {
+    function setEntitlement(entitlement: Entitlement | null) {
+      set({ entitlement, plan: getValidPlan(entitlement, clock.getNow()) });
+    }
+
     /** Call before a store request. The result applies that request's answer. */
     function beginRequest() {
       const initialDiscardCount = discardCount;
       return async (plan: Plan | null) => {
         if (discardCount !== initialDiscardCount) return;
-        answerCount += 1;
-        set({ plan });
+        revision += 1;
         const entitlement = { plan, checkedAt: clock.getNow().getTime() };
+        setEntitlement(entitlement);
         // A failed cache write must not fail a purchase. The next refresh retries it.
         await database
           .runTransaction(connection =>
@@ -56,25 +63,24 @@ export function createPremiumStore({
 
     return {
       plan: null,
+      entitlement: null,
 
-      loadCachedPlan: async () => {
-        const entitlement = await database.runQuery(findEntitlement);
-        set({ plan: getValidPlan(entitlement, clock.getNow()) });
-      },
+      loadCachedPlan: async () =>
+        setEntitlement(await database.runQuery(findEntitlement)),
 
       refreshPlan: async () => {
         const applyAnswer = beginRequest();
-        // A purchase or restore that completes meanwhile is the newer answer.
-        const initialAnswerCount = answerCount;
-        const isOutdated = () => answerCount !== initialAnswerCount;
+        revision += 1;
+        const queryRevision = revision;
         try {
           const plan = await pTimeout(
             billing.getCurrentEntitlement(),
             QUERY_TIMEOUT
           );
-          if (!isOutdated()) await applyAnswer(plan);
+          if (revision === queryRevision) await applyAnswer(plan);
         } catch {
-          if (!isOutdated()) await get().loadCachedPlan();
+          // The cache may have expired since it was loaded.
+          setEntitlement(get().entitlement);
         }
       },
 

@@ -54,8 +54,11 @@ export function createReminderStore(
 
     setReminderTime: async reminderTime => {
       await settingsStore.getState().updateSettings({ reminderTime });
-      if (reminderTime) await reminders.requestPermission();
-      await get().rebuildReminders();
+      try {
+        if (reminderTime) await reminders.requestPermission();
+      } finally {
+        await get().rebuildReminders();
+      }
     },
   }));
 }

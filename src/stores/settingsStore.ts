@@ -11,6 +11,7 @@ import { DEFAULT_SETTINGS, type Settings } from '../domain/settings';
 interface SettingsState {
   settings: Settings;
   loadSettings: () => Promise<void>;
+  /** Discards `changes` when a deletion is in progress. */
   updateSettings: (changes: Partial<Settings>) => Promise<void>;
   deleteSettings: () => Promise<void>;
 }
@@ -19,22 +20,27 @@ export type SettingsStore = StoreApi<SettingsState>;
 
 export function createSettingsStore(): SettingsStore {
   const mutex = new Mutex();
+  let deletionCount = 0;
 
   return createStore<SettingsState>((set, get) => ({
     settings: DEFAULT_SETTINGS,
 
     loadSettings: async () => set({ settings: await readSettings() }),
 
-    updateSettings: changes =>
-      mutex.runExclusive(async () => {
+    updateSettings: changes => {
+      const initialDeletionCount = deletionCount;
+      return mutex.runExclusive(async () => {
+        if (deletionCount !== initialDeletionCount) return;
         const settings = { ...get().settings, ...changes };
         await writeSettings(settings);
         set({ settings });
-      }),
+      });
+    },
 
     deleteSettings: () =>
       mutex.runExclusive(async () => {
         await clearSettings();
+        deletionCount += 1;
         set({ settings: DEFAULT_SETTINGS });
       }),
   }));
