@@ -1,7 +1,14 @@
-import { insertRecord } from '../src/database/challengeRepository';
+import {
+  insertRecord,
+  saveEndedRecord,
+} from '../src/database/challengeRepository';
 import { createDatabase } from '../src/database/Database';
 import { writeSettings } from '../src/database/settingsRepository';
 import { toInstant } from '../src/domain/calendar';
+import {
+  abandonRecord,
+  finishRecord,
+} from '../src/domain/challenge/transitions';
 import { DEFAULT_SETTINGS } from '../src/domain/settings';
 import { createAppRuntime } from '../src/stores/appRuntime';
 import { buildRecord, DEFAULT_SEED, getDateOfDay } from './builders';
@@ -62,6 +69,53 @@ export async function createDeviceWithChallenge({
     ...settings,
   });
   return device;
+}
+
+/**
+ * An onboarded phone with no active challenge. Each of `pastChallenges`, oldest
+ * first, holds options for buildRecord(). It was finished on its deadline, or
+ * abandoned on `abandonDayIndex` when that is given.
+ */
+export async function createDeviceWithHistory(pastChallenges = []) {
+  const device = await createDevice();
+  for (const [index, options] of pastChallenges.entries()) {
+    const { abandonDayIndex, ...recordOptions } = options;
+    const record = buildRecord({
+      seed: DEFAULT_SEED + index,
+      ...recordOptions,
+    });
+    const endDayIndex = abandonDayIndex ?? record.buddyDays.length - 1;
+    const endRecord =
+      abandonDayIndex === undefined ? finishRecord : abandonRecord;
+    const context = { today: getDateOfDay(endDayIndex), hasHealthAccess: true };
+    device.setClock(endDayIndex);
+    await device.database.runTransaction(async connection => {
+      await insertRecord(connection, record);
+      await saveEndedRecord(connection, endRecord(record, context));
+    });
+  }
+  await writeSettings({
+    ...DEFAULT_SETTINGS,
+    disclaimerAcceptedAt: 0,
+    isOnboardingComplete: true,
+  });
+  return device;
+}
+
+/** `readings` maps day indexes to what the health source returns for them. */
+export function setHealthReadings(device, readings) {
+  for (const [dayIndex, reading] of Object.entries(readings)) {
+    device.healthSource.readings[getDateOfDay(Number(dayIndex))] = reading;
+  }
+}
+
+/** Makes every later transaction fail at its last statement. */
+export function failCommits(device) {
+  device.connection.shouldFail = sql => sql === 'COMMIT';
+}
+
+export function clearSqlFailures(device) {
+  device.connection.shouldFail = () => false;
 }
 
 /** Launches and refreshes the stores without rendering any screen. */

@@ -56,13 +56,25 @@ export function createFakeBilling() {
   return billing;
 }
 
-/** `scheduledRequest` is the request in effect, or null after a cancellation. */
+/**
+ * `scheduledRequest` is the request in effect, or null after a cancellation.
+ * Assign `hasLaunchTap` when a tap on a reminder launched the app.
+ */
 export function createFakeReminders() {
   const [addTapListener, emitTap] = createListenerRegistry();
   const reminders = {
     isPermitted: true,
     scheduledRequest: null,
-    addTapListener,
+    hasLaunchTap: false,
+    // Like the device adapter, it delivers the launch tap synchronously and once.
+    addTapListener: listener => {
+      const removeListener = addTapListener(listener);
+      if (reminders.hasLaunchTap) {
+        reminders.hasLaunchTap = false;
+        listener();
+      }
+      return removeListener;
+    },
     emitTap,
     scheduleReminders: jest.fn(async request => {
       reminders.scheduledRequest = request;
@@ -75,4 +87,11 @@ export function createFakeReminders() {
     openSettings: jest.fn(async () => {}),
   };
   return reminders;
+}
+
+/** Keeps calls to `mock` pending. The returned function resolves them with its argument. */
+export function deferMockResult(mock) {
+  let resolveResult;
+  mock.mockReturnValue(new Promise(resolve => (resolveResult = resolve)));
+  return resolveResult;
 }

@@ -1,5 +1,24 @@
 // Sequences of user actions that several screen tests begin with.
-import { fillField, pressControl } from './renderApp';
+import { createDeviceWithChallenge, setHealthReadings } from './device';
+import { fillField, pressControl, renderApp } from './renderApp';
+
+/**
+ * Launches the app during a challenge and returns the device. `readings` goes to
+ * setHealthReadings(), and options not named here to createDeviceWithChallenge().
+ */
+export async function launchChallenge({
+  readings = {},
+  healthPermission = 'granted',
+  ownedPlan = null,
+  ...options
+} = {}) {
+  const device = await createDeviceWithChallenge(options);
+  setHealthReadings(device, readings);
+  device.healthSource.permission = healthPermission;
+  device.billing.ownedPlan = ownedPlan;
+  await renderApp(device);
+  return device;
+}
 
 export async function completeOnboarding() {
   await pressControl('I understand');
