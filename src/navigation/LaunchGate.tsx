@@ -22,6 +22,9 @@ export function LaunchGate({ children }: LaunchGateProps) {
     if (isSettled) hideSplashScreen();
   }, [isSettled]);
 
+  // A render error in the first screen unmounts the gate before the effect above runs.
+  useEffect(() => hideSplashScreen, []);
+
   if (!isSettled) return null;
   if (launch.status === 'failed')
     return <LaunchErrorScreen error={launch.error} onRetry={launch.retry} />;
