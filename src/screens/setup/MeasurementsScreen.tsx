@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { MeasurementField } from '../../components/forms/MeasurementField';
@@ -16,11 +17,17 @@ export function MeasurementsScreen({
   onDraftChange,
 }: SetupStepProps<'Measurements'>) {
   const { heightCm, startWeightKg, startWaistCm } = draft;
-  const { control, handleSubmit, subscribe } = useForm({
+  const { control, formState, handleSubmit, subscribe, trigger } = useForm({
     resolver: zodResolver(startMeasurementsSchema),
     defaultValues: { heightCm, startWeightKg, startWaistCm },
   });
   useDraftSync(subscribe, onDraftChange);
+
+  // The start weight's no-valid-goal error also depends on the height.
+  const { isSubmitted } = formState;
+  useEffect(() => {
+    if (isSubmitted) void trigger('startWeightKg');
+  }, [heightCm, isSubmitted, trigger]);
 
   const handleContinue = handleSubmit(measurements =>
     navigation.navigate('Goal', measurements)
