@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import {
   clamp,
@@ -33,17 +33,27 @@ export function useRulerGesture(
   const position = useSharedValue(tenths);
   const dragOrigin = useSharedValue(tenths);
   const isUserDriven = useSharedValue(false);
+  const [draggedTenths, setDraggedTenths] = useState(tenths);
 
-  useEffect(() => {
-    if (!isUserDriven.get())
-      position.set(withTiming(tenths, { duration: DURATION_MS.short }));
-  }, [isUserDriven, position, tenths]);
+  function reportDrag(tick: number) {
+    setDraggedTenths(tick);
+    onDrag(tick);
+  }
+
+  const followValue = useEffectEvent((newTenths: number) => {
+    // A value from a stepper or the keyboard interrupts a ruler that is settling.
+    if (isUserDriven.get() && newTenths === draggedTenths) return;
+    isUserDriven.set(false);
+    position.set(withTiming(newTenths, { duration: DURATION_MS.short }));
+  });
+
+  useEffect(() => followValue(tenths), [tenths]);
 
   useAnimatedReaction(
     () => Math.round(position.get()),
     (tick, previousTick) => {
       if (isUserDriven.get() && tick !== previousTick)
-        scheduleOnRN(onDrag, tick);
+        scheduleOnRN(reportDrag, tick);
     }
   );
 
@@ -80,7 +90,7 @@ export function useRulerGesture(
           isFinished => {
             if (!isFinished) return;
             isUserDriven.set(false);
-            scheduleOnRN(onDrag, target);
+            scheduleOnRN(reportDrag, target);
           }
         )
       );
