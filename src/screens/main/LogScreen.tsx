@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Controller } from 'react-hook-form';
 
 import { BuddyAvatar } from '../../components/characters/Avatar';
@@ -42,6 +42,13 @@ interface PendingSave {
 
 export function LogScreen({ route }: AppScreenProps<'Log'>) {
   const record = useActiveRecord();
+  const goBack = useGoBack();
+
+  // Ending a challenge waits for a health sync, during which Log can be opened.
+  useEffect(() => {
+    if (!record) goBack();
+  }, [goBack, record]);
+
   return (
     record && <EntryForm record={record} initialDate={route.params?.date} />
   );
