@@ -6,19 +6,15 @@ import {
   toInstant,
   toLocalTime,
 } from '../src/domain/calendar';
-import {
-  type DayActivity,
-  devStore,
-  type FakeModes,
-  updateDevState,
-} from './devState';
+import { type DayActivity, devStore, updateDevState } from './devState';
+import type { FakeModes } from './fakeModes';
 import { devClock, getDevToday, setDevClock } from './fakes/devClock';
 import { devDatabase } from './fakes/devDatabase';
 import { approvePendingPurchase } from './fakes/fakeBilling';
 import { reminderTapListeners } from './fakes/fakeReminders';
 import { loadScenario } from './scenarios/loadScenario';
 import type { ScenarioName } from './scenarios/scenarios';
-import { relaunchApp } from './shellState';
+import { relaunchApp, returnToApp } from './shellState';
 
 /** What the dev panel can ask for. Plain data, so that it can cross into an iframe. */
 export type DevCommand =
@@ -37,8 +33,9 @@ function setDevDate(date: LocalDate): Promise<void> {
 
 async function advanceToDeadline(): Promise<void> {
   const record = await devDatabase.runQuery(findLatestRecord);
-  if (record?.challenge.status === 'active')
+  if (record?.challenge.status === 'active') {
     await setDevDate(record.challenge.deadline);
+  }
 }
 
 function setTodayActivity(activity: DayActivity): Promise<void> {
@@ -63,11 +60,11 @@ export async function runCommand(command: DevCommand): Promise<void> {
         setDevClock(toInstant(getDevToday(), command.time))
       );
     case 'setActivity':
-      return relaunchApp(() => setTodayActivity(command.activity));
+      return returnToApp(() => setTodayActivity(command.activity));
     case 'setModes':
-      // The app reads health data at launch. The other fakes apply on their next call.
+      // Health data is read on a foreground event. The other fakes apply on their next call.
       return command.modes.health
-        ? relaunchApp(() => updateDevState(command.modes))
+        ? returnToApp(() => updateDevState(command.modes))
         : updateDevState(command.modes);
     case 'approvePurchase':
       return approvePendingPurchase();

@@ -3,22 +3,7 @@ import { createStore } from 'zustand';
 
 import type { LocalDate } from '../src/domain/calendar';
 import type { Plan } from '../src/domain/premium/plans';
-
-/** The behaviors that each fake can be switched to. */
-export const FAKE_MODES = {
-  health: ['granted', 'denied', 'unavailable', 'steps-only', 'slow', 'error'],
-  billing: ['purchased', 'pending', 'cancelled', 'failed', 'timeout', 'slow'],
-  currency: ['USD', 'IDR'],
-  notifications: ['granted', 'denied'],
-  storage: ['working', 'slow', 'error', 'newer-version'],
-} as const;
-
-export type FakeName = keyof typeof FAKE_MODES;
-export type FakeModes = {
-  [Name in FakeName]: (typeof FAKE_MODES)[Name][number];
-};
-
-export const FAKE_NAMES = Object.keys(FAKE_MODES) as FakeName[];
+import type { FakeModes } from './fakeModes';
 
 export interface DayActivity {
   steps: number;

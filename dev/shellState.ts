@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { createStore } from 'zustand';
 
 export type SystemSettingsPage = 'health' | 'notifications' | 'subscription';
@@ -28,4 +29,14 @@ export async function relaunchApp(
       launchCount: launchCount + 1,
     }));
   }
+}
+
+/** Has the app notice a changed fake, as it would after a visit to another app. */
+export async function returnToApp(
+  changeEnvironment: () => Promise<void>
+): Promise<void> {
+  // Only a browser lets a script raise the foreground event.
+  if (Platform.OS !== 'web') return relaunchApp(changeEnvironment);
+  await changeEnvironment();
+  document.dispatchEvent(new Event('visibilitychange'));
 }

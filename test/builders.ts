@@ -2,7 +2,7 @@ import { addCalendarDays, toInstant } from '../src/domain/calendar';
 import { createChallengeRecord } from '../src/domain/challenge/transitions';
 
 /** A Friday. */
-export const START_DATE = '2027-01-08';
+const START_DATE = '2027-01-08';
 export const DEFAULT_SEED = 7;
 
 /** 70 → 65 kg in 60 days with Mochi, so the deadline is 2027-03-09. */

@@ -7,6 +7,7 @@ import { DevApp } from '../DevApp';
 import { devStore, loadDevState } from '../devState';
 import { relaunchApp } from '../shellState';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { reportFontScale } from './fontScale';
 import { addDevMessageListener, sendDevMessage } from './messages';
 import {
   applyQueryParameters,
@@ -21,8 +22,14 @@ const SILENT_HAPTICS: Haptics = {
   playSuccess: () => undefined,
 };
 
+// react-native-web ignores `thumbColor` while a Switch is on; a phone does not.
+const SWITCH_THUMB_CSS =
+  'div:has(+ input[role=switch]) { background-color: white !important }';
+
 export function BrowserApp() {
   const [parameters] = useState(takeQueryParameters);
+
+  useEffect(() => reportFontScale(), []);
 
   useEffect(
     () =>
@@ -52,6 +59,7 @@ export function BrowserApp() {
   );
   return (
     <WindowProviders>
+      <style>{SWITCH_THUMB_CSS}</style>
       {parameters.has(FRAMED_PARAMETER) ? <SystemBars>{app}</SystemBars> : app}
     </WindowProviders>
   );

@@ -1,10 +1,6 @@
 import { toInstant } from '../../src/domain/calendar';
-import {
-  FAKE_MODES,
-  FAKE_NAMES,
-  type FakeModes,
-  updateDevState,
-} from '../devState';
+import { updateDevState } from '../devState';
+import { FAKE_MODES, FAKE_NAMES, type FakeModes } from '../fakeModes';
 import { getDevToday, setDevClock } from '../fakes/devClock';
 import { loadScenario } from '../scenarios/loadScenario';
 import { SCENARIO_NAMES } from '../scenarios/scenarios';

@@ -7,7 +7,7 @@ import {
 } from '../../src/components/ui/Dialog';
 import { type DevState, updateDevState } from '../devState';
 import {
-  relaunchApp,
+  returnToApp,
   shellStore,
   type SystemSettingsPage,
 } from '../shellState';
@@ -38,7 +38,7 @@ export function SystemSettingsDialog() {
     ([label, changes]): DialogAction => ({
       label,
       variant: 'secondary',
-      onPress: () => relaunchApp(() => updateDevState(changes)),
+      onPress: () => returnToApp(() => updateDevState(changes)),
     })
   );
   return (

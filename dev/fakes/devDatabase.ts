@@ -14,8 +14,9 @@ async function runStatement<Result>(
   performance.mark('sql-statement');
   const { storage } = devStore.getState();
   if (storage === 'error') throw new Error('storage mode is "error"');
-  if (storage === 'newer-version')
+  if (storage === 'newer-version') {
     throw new UnsupportedSchemaError(MIGRATIONS.length + 1);
+  }
   if (storage === 'slow') await waitForDelay(SLOW_STATEMENT_MS);
   return execute();
 }

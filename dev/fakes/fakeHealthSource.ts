@@ -19,8 +19,9 @@ export function getScriptedReading(date: LocalDate): ActivityReading {
   const override = activityOverrides[date];
   const steps =
     override?.steps ?? drawInteger(0, `steps:${date}`, 4000, 13_000);
-  if (health === 'steps-only')
+  if (health === 'steps-only') {
     return { date, steps, activeKcal: null, distanceKm: null };
+  }
   const kcalRate = drawInteger(
     0,
     `kcal:${date}`,
@@ -33,6 +34,10 @@ export function getScriptedReading(date: LocalDate): ActivityReading {
     activeKcal: override?.activeKcal ?? (steps * kcalRate) / 1000,
     distanceKm: steps * KM_PER_STEP,
   };
+}
+
+export function canReadActivity(): boolean {
+  return ['granted', 'steps-only', 'slow'].includes(devStore.getState().health);
 }
 
 function getPermissionStatus(): Promise<HealthPermission> {
@@ -53,7 +58,7 @@ export const fakeHealthSource: HealthSource = {
 
   async readActivityDays(dateFrom, dateTo) {
     const { health } = devStore.getState();
-    if (health === 'error') throw new Error('health mode is "error"');
+    if (!canReadActivity()) throw new Error(`health mode is "${health}"`);
     if (health === 'slow') await waitForDelay(SLOW_READ_MS);
     return listDates(dateFrom, dateTo).map(getScriptedReading);
   },

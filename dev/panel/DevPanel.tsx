@@ -3,7 +3,8 @@ import { View } from 'react-native';
 
 import { toLocalDate } from '../../src/domain/calendar';
 import type { DevCommand } from '../commands';
-import { type DevState, FAKE_MODES, FAKE_NAMES } from '../devState';
+import type { DevState } from '../devState';
+import { FAKE_MODES, FAKE_NAMES } from '../fakeModes';
 import { SCENARIO_NAMES } from '../scenarios/scenarios';
 import { ActivityForm } from './ActivityForm';
 import { PanelButton, PanelSection } from './PanelSection';

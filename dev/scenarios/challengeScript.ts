@@ -24,7 +24,7 @@ import type {
 } from '../../src/domain/challenge/types';
 import { mergeReadings } from '../../src/domain/match/activity';
 import { fromTenths, roundToTenth } from '../../src/domain/numbers';
-import { getScriptedReading } from '../fakes/fakeHealthSource';
+import { canReadActivity, getScriptedReading } from '../fakes/fakeHealthSource';
 
 /** Entries run in a line from the start value to `value`, on `dayIndex`. */
 interface LastEntry {
@@ -64,8 +64,9 @@ function findSeed(
     if (
       hasSteps(probe) &&
       hasSteps(createChallengeRecord(setup, seed, toInstant(startDate)))
-    )
+    ) {
       return seed;
+    }
   }
 }
 
@@ -127,7 +128,8 @@ export async function storeScriptedChallenge(
     findSeed(script, startDate, date),
     toInstant(startDate)
   );
-  const readings = listDates(startDate, date).map(getScriptedReading);
+  const lastReadDate = canReadActivity() ? date : addCalendarDays(date, -1);
+  const readings = listDates(startDate, lastReadDate).map(getScriptedReading);
   const record = {
     ...addEntries(newRecord, script),
     activityDays: mergeReadings([], readings, toInstant(date)),

@@ -7,7 +7,8 @@ import {
 import { addCalendarDays, toLocalDate } from '../../src/domain/calendar';
 import { sumValues } from '../../src/domain/numbers';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings';
-import { DEFAULT_DEV_STATE, type FakeModes, updateDevState } from '../devState';
+import { DEFAULT_DEV_STATE, updateDevState } from '../devState';
+import type { FakeModes } from '../fakeModes';
 import { devDatabase } from '../fakes/devDatabase';
 import { storeScriptedChallenge } from './challengeScript';
 import { type Scenario, type ScenarioName, SCENARIOS } from './scenarios';
@@ -37,8 +38,9 @@ export async function loadScenario(
 
   await devDatabase.runTransaction(async connection => {
     await deleteAllRows(connection);
-    if (ownedPlan)
+    if (ownedPlan) {
       await saveEntitlement(connection, { plan: ownedPlan, checkedAt: now });
+    }
     for (const [index, script] of challenges.entries()) {
       const ageDays = sumValues(
         challenges

@@ -26,7 +26,8 @@ export function LaunchGate({ children }: LaunchGateProps) {
   useEffect(() => hideSplashScreen, []);
 
   if (!isSettled) return null;
-  if (launch.status === 'failed')
+  if (launch.status === 'failed') {
     return <LaunchErrorScreen error={launch.error} onRetry={launch.retry} />;
+  }
   return children;
 }

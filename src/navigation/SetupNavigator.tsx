@@ -2,14 +2,16 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useCallback, useState } from 'react';
 import { shallow } from 'zustand/shallow';
 
+import { showErrorToast } from '../components/ui/Toast';
 import {
   createSetupDraft,
   type SetupDraft,
 } from '../domain/challenge/setupDraft';
+import { canEditSetup } from '../domain/challenge/timeline';
 import type { ChallengeSetup } from '../domain/challenge/types';
 import { useActions } from '../hooks/useAppRuntime';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
-import { useLatestRecord } from '../hooks/useStoreValues';
+import { useLatestRecord, useToday } from '../hooks/useStoreValues';
 import { BuddyScreen } from '../screens/setup/BuddyScreen';
 import { GoalScreen } from '../screens/setup/GoalScreen';
 import { MeasurementsScreen } from '../screens/setup/MeasurementsScreen';
@@ -24,6 +26,7 @@ export function SetupNavigator({ navigation, route }: AppScreenProps<'Setup'>) {
   const { startChallenge, replaceChallenge } = useActions();
   const screenOptions = useScreenOptions('page');
   const latestRecord = useLatestRecord();
+  const today = useToday();
   const [initialDraft] = useState(() => createSetupDraft(mode, latestRecord));
   const [draft, setDraft] = useState(initialDraft);
   const { discardDialog, closeSavedForm } = useDiscardGuard(
@@ -39,6 +42,12 @@ export function SetupNavigator({ navigation, route }: AppScreenProps<'Setup'>) {
   const stepProps = { draft, onDraftChange };
 
   async function handleSubmit(setup: ChallengeSetup) {
+    if (mode === 'edit' && latestRecord && !canEditSetup(latestRecord, today)) {
+      return showErrorToast(
+        'Your first day has ended',
+        'To change your setup now, abandon this challenge and start a new one.'
+      );
+    }
     await (mode === 'edit' ? replaceChallenge(setup) : startChallenge(setup));
     closeSavedForm();
   }

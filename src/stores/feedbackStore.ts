@@ -67,8 +67,9 @@ export function createFeedbackStore(
         yesterday
       );
       if (!record || isShown) return;
-      if (getFinalSteps(findByDate(record.activityDays, yesterday)) === null)
+      if (getFinalSteps(findByDate(record.activityDays, yesterday)) === null) {
         return;
+      }
       set({ recapDate: yesterday });
       haptics.playImpact();
       await updateSettings({ lastRecapDate: yesterday });

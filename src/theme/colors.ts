@@ -17,9 +17,11 @@ export interface ThemeColors extends Record<ForegroundColor, string> {
   button: string;
   dangerButton: string;
   highlight: string;
+  toast: string;
   backdrop: string;
   tints: Record<Tone, string>;
-  buddyTints: Record<BuddyId, string>;
+  /** Backgrounds on which each character's outfit stays visible. */
+  portraitTints: Record<BuddyId | 'user', string>;
   skies: Record<DayPeriod, { top: string; bottom: string }>;
   farHill: string;
   nearHill: string;
@@ -45,6 +47,7 @@ export const LIGHT_COLORS: ThemeColors = {
   onButton: '#ffffff',
   highlight: '#fbbf24',
   onHighlight: '#1f2937',
+  toast: '#1f2937',
   backdrop: '#0f172a',
   user: '#3b82f6',
   buddy: '#d97706',
@@ -56,7 +59,12 @@ export const LIGHT_COLORS: ThemeColors = {
     danger: '#fee2e2',
     neutral: '#f1f5f9',
   },
-  buddyTints: { beginner: '#d1fae5', standard: '#ffedd5', advanced: '#ede9fe' },
+  portraitTints: {
+    user: '#dbeafe',
+    beginner: '#d1fae5',
+    standard: '#ffedd5',
+    advanced: '#ede9fe',
+  },
   skies: {
     morning: { top: '#b4d5fe', bottom: '#ffedd5' },
     day: { top: '#93c5fd', bottom: '#e0f2fe' },
@@ -87,6 +95,7 @@ export const DARK_COLORS: ThemeColors = {
   onButton: '#ffffff',
   highlight: '#fbbf24',
   onHighlight: '#1f2937',
+  toast: '#475569',
   backdrop: '#020617',
   user: '#60a5fa',
   buddy: '#fbbf24',
@@ -98,7 +107,12 @@ export const DARK_COLORS: ThemeColors = {
     danger: '#451a1f',
     neutral: '#273449',
   },
-  buddyTints: { beginner: '#2b6a5c', standard: '#5c4524', advanced: '#3b3470' },
+  portraitTints: {
+    user: '#364257',
+    beginner: '#44646c',
+    standard: '#5a5148',
+    advanced: '#4f4c74',
+  },
   skies: {
     morning: { top: '#23346f', bottom: '#8a5a78' },
     day: { top: '#1e2a63', bottom: '#5562b0' },

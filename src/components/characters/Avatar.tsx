@@ -30,9 +30,9 @@ const IMAGE_SCALE = 2.05;
 const IMAGE_OFFSET = -0.24;
 
 export function UserAvatar({ size = DEFAULT_SIZE, furColor }: UserAvatarProps) {
-  const { tints } = useColors();
+  const { portraitTints } = useColors();
   return (
-    <HeadCrop size={size} backgroundColor={tints.primary}>
+    <HeadCrop size={size} backgroundColor={portraitTints.user}>
       <UserCharacter
         stage={2}
         furColor={furColor}
@@ -47,9 +47,9 @@ export function BuddyAvatar({
   size = DEFAULT_SIZE,
   pose,
 }: BuddyAvatarProps) {
-  const { buddyTints } = useColors();
+  const { portraitTints } = useColors();
   return (
-    <HeadCrop size={size} backgroundColor={buddyTints[buddyId]}>
+    <HeadCrop size={size} backgroundColor={portraitTints[buddyId]}>
       <BuddyCharacter
         buddyId={buddyId}
         stage={2}

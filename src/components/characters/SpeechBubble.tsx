@@ -35,6 +35,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     minHeight: 60,
     marginHorizontal: SCREEN_MARGIN,
+    marginBottom: SPACING.xs,
     paddingVertical: SPACING.sm,
     paddingHorizontal: SPACING.md,
   },

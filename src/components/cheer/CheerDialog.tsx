@@ -37,7 +37,7 @@ export function CheerDialog({
 }: CheerDialogProps) {
   const { buddyId } = challenge;
   const { name } = BUDDY_PROFILES[buddyId];
-  const { buddyTints } = useColors();
+  const { portraitTints } = useColors();
   const { haptics } = useServices();
   const sendCheer = useAppStore('challenge', state => state.sendCheer);
   useAnnouncement(cheer && getCheerReply(buddyId, cheer));
@@ -53,7 +53,9 @@ export function CheerDialog({
       actions={[cheer ? { label: 'Done' } : CANCEL_ACTION]}
       onClose={onClose}
     >
-      <View style={[styles.portrait, { backgroundColor: buddyTints[buddyId] }]}>
+      <View
+        style={[styles.portrait, { backgroundColor: portraitTints[buddyId] }]}
+      >
         {cheer && <Confetti />}
         <BuddyCharacter
           buddyId={buddyId}

@@ -7,6 +7,7 @@ import type { BuddyDay, Mood } from '../../domain/buddy/types';
 import { getBodyStage } from '../../domain/challenge/bodyStage';
 import type { Challenge } from '../../domain/challenge/types';
 import { formatCm, formatKg } from '../../domain/quantityText';
+import { useIsTextLarge } from '../../theme/breakpoints';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { BuddyCharacter } from '../characters/Character';
@@ -36,13 +37,14 @@ export function BuddyDayCard({
 }: BuddyDayCardProps) {
   const { buddyId } = challenge;
   const { weightKg, waistCm, mood } = buddyDay;
-  const { buddyTints } = useColors();
+  const { portraitTints } = useColors();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <Card style={styles.card}>
-      <Row gap="md">
+      <Row gap="md" stacks={isTextLarge}>
         <View
-          style={[styles.portrait, { backgroundColor: buddyTints[buddyId] }]}
+          style={[styles.portrait, { backgroundColor: portraitTints[buddyId] }]}
         >
           <BuddyCharacter
             buddyId={buddyId}
@@ -69,6 +71,10 @@ export function BuddyDayCard({
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md, paddingHorizontal: SPACING.md },
-  portrait: { paddingTop: SPACING.xs, borderRadius: RADIUS.control },
-  texts: { flex: 1, gap: SPACING.xs },
+  portrait: {
+    alignItems: 'center',
+    paddingTop: SPACING.xs,
+    borderRadius: RADIUS.control,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, gap: SPACING.xs },
 });

@@ -7,6 +7,7 @@ import type { ChallengeDay } from '../../domain/match/challengeDays';
 import { formatInteger } from '../../domain/quantityText';
 import { SPACING } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
+import { useIsNarrow, useIsTextLarge } from '../../theme/breakpoints';
 import { formatDate } from '../../utils/dateText';
 import { BuddyAvatar } from '../characters/Avatar';
 import { Row } from '../layout/Row';
@@ -31,6 +32,8 @@ export const DayRow = memo(function DayRow({ challenge, day }: DayRowProps) {
   const { date, buddyDay, match, isProvisional } = day;
   const navigation = useNavigation();
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
+  const isNarrow = useIsNarrow();
   const hasScore = match.result !== 'no-data';
   const title = isProvisional ? 'Today' : formatDate(date, 'weekdayMonthDay');
   const steps =
@@ -48,9 +51,11 @@ export const DayRow = memo(function DayRow({ challenge, day }: DayRowProps) {
         }
         style={styles.row}
       >
-        <BuddyAvatar buddyId={challenge.buddyId} pose={buddyDay.mood} />
+        {!isNarrow && !isTextLarge && (
+          <BuddyAvatar buddyId={challenge.buddyId} pose={buddyDay.mood} />
+        )}
         <Row wraps gap="xs" justify="space-between" style={styles.details}>
-          <View style={styles.texts}>
+          <View style={isTextLarge ? styles.stackedTexts : styles.texts}>
             <Text variant="bodyStrong">{title}</Text>
             <Text variant="small" color="neutral">
               {steps}
@@ -80,5 +85,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   details: { flex: 1 },
-  texts: { flexGrow: 1, flexBasis: '45%' },
+  texts: { flex: 1 },
+  stackedTexts: { width: '100%' },
 });

@@ -1,5 +1,4 @@
 import { ListRow } from '../ui/ListRow';
-import { Text } from '../ui/Text';
 
 interface EntryRowProps {
   kind: 'weight' | 'waist';
@@ -18,15 +17,8 @@ export function EntryRow({ kind, value, subtitle }: EntryRowProps) {
     <ListRow
       {...HEADINGS[kind]}
       subtitle={subtitle}
-      trailing={
-        value ? (
-          <Text variant="subheading">{value}</Text>
-        ) : (
-          <Text variant="small" color="neutral">
-            Not logged
-          </Text>
-        )
-      }
+      value={value ?? 'Not logged'}
+      valueEmphasis={value ? 'high' : 'low'}
     />
   );
 }

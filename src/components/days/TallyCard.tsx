@@ -4,6 +4,7 @@ import type { BuddyId } from '../../domain/buddy/types';
 import type { MatchTally } from '../../domain/match/challengeDays';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
+import { useIsNarrow, useIsTextLarge } from '../../theme/breakpoints';
 import { BuddyAvatar, UserAvatar } from '../characters/Avatar';
 import { Row } from '../layout/Row';
 import { Card } from '../ui/Card';
@@ -17,6 +18,8 @@ interface TallyCardProps {
 
 export function TallyCard({ buddyId, tally }: TallyCardProps) {
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
+  const avatarSize = useIsNarrow() ? 40 : 52;
   const counts = [
     {
       count: tally.win,
@@ -39,7 +42,7 @@ export function TallyCard({ buddyId, tally }: TallyCardProps) {
   return (
     <Card style={styles.card}>
       <Row gap="xs">
-        <UserAvatar size={52} />
+        {!isTextLarge && <UserAvatar size={avatarSize} />}
         <Row wraps gap="xs" justify="space-evenly" style={styles.counts}>
           {counts.map(({ count, label }) => (
             <Stat
@@ -50,7 +53,7 @@ export function TallyCard({ buddyId, tally }: TallyCardProps) {
             />
           ))}
         </Row>
-        <BuddyAvatar buddyId={buddyId} size={52} />
+        {!isTextLarge && <BuddyAvatar buddyId={buddyId} size={avatarSize} />}
       </Row>
       {segments.length > 0 ? (
         <Row gap="xs">

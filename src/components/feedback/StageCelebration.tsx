@@ -39,7 +39,7 @@ function CelebrationDialog({
   toStage,
 }: StageCelebrationProps & StageChange) {
   const { challenge } = record;
-  const { tints } = useColors();
+  const { portraitTints } = useColors();
   const today = useToday();
   const setStageChange = useAppStore('feedback', state => state.setStageChange);
   // The delay lets Log slide away and the character cross-fade first.
@@ -63,7 +63,9 @@ function CelebrationDialog({
       actions={[{ label: 'Continue' }]}
       onClose={() => setStageChange(null)}
     >
-      <View style={[styles.comparison, { backgroundColor: tints.primary }]}>
+      <View
+        style={[styles.comparison, { backgroundColor: portraitTints.user }]}
+      >
         <Confetti />
         <StageComparison
           before={{

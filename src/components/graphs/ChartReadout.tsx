@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import type { Side } from '../../domain/challenge/types';
 import type { GraphMetric, GraphPoint } from '../../domain/graph/graphPoints';
 import { RADIUS, SPACING } from '../../theme/tokens';
+import { TEXT_STYLES } from '../../theme/typography';
 import { useColors } from '../../theme/useColors';
+import { useIsNarrow, useIsTextLarge } from '../../theme/breakpoints';
 import { formatDate } from '../../utils/dateText';
 import { Row } from '../layout/Row';
 import { Text } from '../ui/Text';
@@ -24,12 +26,13 @@ interface SeriesValueProps {
 
 /** The selected day's values. It is also the legend. */
 export function ChartReadout({ metric, point, buddyName }: ChartReadoutProps) {
+  const isTextLarge = useIsTextLarge();
   return (
     <View testID="chart-readout">
       <Text variant="caption" color="neutral">
         {formatDate(point.date, 'weekdayMonthDay')}
       </Text>
-      <Row wraps style={styles.values}>
+      <Row stacks={isTextLarge} style={styles.values}>
         <SeriesValue
           metric={metric}
           side="user"
@@ -49,15 +52,26 @@ export function ChartReadout({ metric, point, buddyName }: ChartReadoutProps) {
 
 function SeriesValue({ metric, side, name, value }: SeriesValueProps) {
   const colors = useColors();
+  const variant = useIsNarrow() ? 'heading' : 'title';
   const { unit, missingText, formatValue } = METRIC_LABELS[metric];
   return (
     <View accessible style={styles.value}>
-      <Text variant="title">
-        {value === null ? '–' : formatValue(value)}
-        <Text variant="caption" color="neutral">
-          {' '}
-          {value === null ? missingText : unit}
-        </Text>
+      <Text
+        variant={variant}
+        style={{ minHeight: TEXT_STYLES[variant].lineHeight }}
+      >
+        {value === null ? (
+          <Text variant="speech" color="neutral">
+            {missingText}
+          </Text>
+        ) : (
+          <>
+            {formatValue(value)}{' '}
+            <Text variant="caption" color="neutral">
+              {unit}
+            </Text>
+          </>
+        )}
       </Text>
       <Row gap="xs">
         <View style={[styles.swatch, { backgroundColor: colors[side] }]} />

@@ -19,20 +19,16 @@ export function createChartGeometry(
   { min, max }: ValueAxis
 ): ChartGeometry {
   const { top, right, bottom, left } = CHART_PADDING;
-  // A single point is centered.
-  const [firstX, lastX] = pointCount > 1 ? [0, pointCount - 1] : [-1, 1];
-  const dayWidth = (width - left - right) / (lastX - firstX);
+  // A domain cannot be empty, so a single point gets a one-day axis.
+  const lastX = Math.max(1, pointCount - 1);
+  const dayWidth = (width - left - right) / lastX;
   const unitHeight = (CHART_HEIGHT - top - bottom) / (max - min);
   return {
     width,
-    domain: { x: [firstX, lastX], y: [min, max] },
-    getX: index => left + (index - firstX) * dayWidth,
+    domain: { x: [0, lastX], y: [min, max] },
+    getX: index => left + index * dayWidth,
     getY: value => top + (max - value) * unitHeight,
     getNearestIndex: x =>
-      clampNumber(
-        Math.round((x - left) / dayWidth) + firstX,
-        0,
-        pointCount - 1
-      ),
+      clampNumber(Math.round((x - left) / dayWidth), 0, pointCount - 1),
   };
 }

@@ -7,6 +7,7 @@ import {
   SCREEN_MARGIN,
   SPACING,
 } from '../../theme/tokens';
+import { useIsNarrow } from '../../theme/breakpoints';
 import { Row } from '../layout/Row';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -21,13 +22,14 @@ interface HomeHeaderProps {
 
 export function HomeHeader({ title, subtitle, streak }: HomeHeaderProps) {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   return (
     <Row style={styles.header}>
       <View style={styles.titles}>
-        <Text role="heading" variant="title">
+        <Text role="heading" variant={isNarrow ? 'heading' : 'title'}>
           {title}
         </Text>
-        <Text variant="small">{subtitle}</Text>
+        <Text variant={isNarrow ? 'caption' : 'small'}>{subtitle}</Text>
       </View>
       {streak !== undefined && (
         <Card

@@ -13,6 +13,7 @@ import {
   formatDecimal,
   formatKg,
 } from '../../domain/quantityText';
+import { useIsTextLarge } from '../../theme/breakpoints';
 import { SPACING } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { Row } from '../layout/Row';
@@ -41,10 +42,13 @@ export function StandingsCard({
   buddyWeightKg,
   ...sharedProps
 }: StandingsCardProps) {
+  const isTextLarge = useIsTextLarge();
   return (
-    <Card style={styles.card}>
-      <Standing side="user" weightKg={userWeightKg} {...sharedProps} />
-      <Standing side="buddy" weightKg={buddyWeightKg} {...sharedProps} />
+    <Card>
+      <Row gap="xl" stacks={isTextLarge} style={styles.sides}>
+        <Standing side="user" weightKg={userWeightKg} {...sharedProps} />
+        <Standing side="buddy" weightKg={buddyWeightKg} {...sharedProps} />
+      </Row>
     </Card>
   );
 }
@@ -56,6 +60,7 @@ function Standing({
   highlightsLoss,
 }: StandingProps) {
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   const name = side === 'user' ? 'You' : BUDDY_PROFILES[challenge.buddyId].name;
   const changeKg = subtractExactly(weightKg, challenge.startWeightKg);
   const stageProgress = getStageProgress(challenge, weightKg);
@@ -65,7 +70,7 @@ function Standing({
       accessible
       role="group"
       aria-label={`${name}: ${formatKg(weightKg)}, ${formatChange(changeKg)} kg since the start`}
-      style={styles.standing}
+      style={!isTextLarge && styles.standing}
     >
       <Row wraps justify="space-between" style={styles.line}>
         <Text variant="caption" color="neutral">
@@ -104,7 +109,7 @@ function Standing({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: SPACING.xl },
+  sides: { alignItems: 'stretch' },
   standing: { flex: 1 },
   line: { columnGap: SPACING.xs, rowGap: 0 },
   segments: { marginTop: 'auto', paddingTop: SPACING.xs },

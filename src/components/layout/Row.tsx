@@ -7,12 +7,15 @@ interface RowProps extends ViewProps {
   justify?: FlexStyle['justifyContent'];
   /** Moves children that do not fit to a new line, as with large text. */
   wraps?: boolean;
+  /** Lays the children out as a column instead. */
+  stacks?: boolean;
 }
 
 export function Row({
   gap = 'sm',
   justify,
   wraps = false,
+  stacks = false,
   style,
   ...viewProps
 }: RowProps) {
@@ -26,6 +29,7 @@ export function Row({
           justifyContent: justify,
         },
         wraps && styles.wrapping,
+        stacks && styles.stacked,
         style,
       ]}
       {...viewProps}
@@ -36,4 +40,5 @@ export function Row({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   wrapping: { flexWrap: 'wrap' },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
 });

@@ -33,22 +33,24 @@ export function WaistCard({ control, waistEntries, date }: WaistCardProps) {
 
   return (
     <Card>
-      <Row gap="md">
-        <IconCircle icon="body" tone="warning" />
-        <View style={styles.texts}>
-          <Text variant="bodyStrong">
-            Waist{' '}
-            <Text variant="caption" color="neutral">
-              optional
+      <Row wraps gap="md">
+        <Row gap="md" style={styles.heading}>
+          <IconCircle icon="body" tone="warning" />
+          <View style={styles.texts}>
+            <Text variant="bodyStrong">
+              Waist{' '}
+              <Text variant="caption" color="neutral">
+                optional
+              </Text>
             </Text>
-          </Text>
-          {latestEntry && (
-            <Text variant="small" color="neutral">
-              {formatCm(latestEntry.waistCm)},{' '}
-              {formatAge(latestEntry.date, today)}
-            </Text>
-          )}
-        </View>
+            {latestEntry && (
+              <Text variant="small" color="neutral">
+                {formatCm(latestEntry.waistCm)},{' '}
+                {formatAge(latestEntry.date, today)}
+              </Text>
+            )}
+          </View>
+        </Row>
         <View style={styles.field}>
           <MeasurementField
             control={control}
@@ -65,6 +67,8 @@ export function WaistCard({ control, waistEntries, date }: WaistCardProps) {
 }
 
 const styles = StyleSheet.create({
-  texts: { flex: 1 },
-  field: { width: 106 },
+  heading: { flexShrink: 1 },
+  texts: { flexShrink: 1 },
+  // Beside the heading where it fits; otherwise at full width below it.
+  field: { flexGrow: 1, width: 106 },
 });

@@ -18,7 +18,7 @@ import { SPACING } from '../../theme/tokens';
 import { TEXT_STYLES } from '../../theme/typography';
 import { formatDate } from '../../utils/dateText';
 import { FieldMessage } from '../forms/FieldMessage';
-import { TextInput } from '../forms/TextInput';
+import { TextInput, type TextInputProps } from '../forms/TextInput';
 import { Row } from '../layout/Row';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
@@ -27,6 +27,7 @@ import { Text } from '../ui/Text';
 import { WeightRuler } from './WeightRuler';
 
 interface WeightCardProps {
+  inputRef: TextInputProps['ref'];
   text: string;
   error: string | undefined;
   /** The entry that the weight is compared with. */
@@ -66,6 +67,7 @@ function describeChange(
 
 /** The keyboard, the steppers and the ruler all edit `text`. */
 export function WeightCard({
+  inputRef,
   text,
   error,
   previousEntry,
@@ -107,6 +109,7 @@ export function WeightCard({
         />
         <View style={styles.value}>
           <TextInput
+            ref={inputRef}
             label="Weight"
             accessibilityHint={error}
             value={text}

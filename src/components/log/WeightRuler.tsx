@@ -6,14 +6,14 @@ import {
   View,
 } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
+import { MEASUREMENT_LIMITS } from '../../domain/challenge/measurements';
 import { fromTenths } from '../../domain/numbers';
 import { formatKg } from '../../domain/quantityText';
 import { RADIUS } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
-import { RulerSegment, SEGMENT_WIDTH, TICK_SPACING } from './RulerSegment';
+import { RulerSegment, SEGMENT_WIDTH } from './RulerSegment';
 import { useRulerGesture } from './useRulerGesture';
 
 interface WeightRulerProps {
@@ -27,17 +27,15 @@ const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 export function WeightRuler({ tenths, onChange }: WeightRulerProps) {
   const colors = useColors();
   const { gesture, position } = useRulerGesture(tenths, onChange);
-  const scaleStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: -position.get() * TICK_SPACING }],
-  }));
 
   // Only the kilograms within a screen's width of the needle are mounted.
+  const { min, max } = MEASUREMENT_LIMITS.weight;
   const reachKg = Math.ceil(useWindowDimensions().width / SEGMENT_WIDTH);
   const firstKg = Math.floor(fromTenths(tenths)) - reachKg;
   const mountedKgs = Array.from(
     { length: reachKg * 2 + 1 },
     (_, index) => firstKg + index
-  );
+  ).filter(wholeKg => wholeKg >= min && wholeKg <= max);
 
   function handleAdjust({ nativeEvent }: AccessibilityActionEvent) {
     onChange(tenths + (nativeEvent.actionName === 'increment' ? 1 : -1));
@@ -54,11 +52,9 @@ export function WeightRuler({ tenths, onChange }: WeightRulerProps) {
         onAccessibilityAction={handleAdjust}
         style={styles.ruler}
       >
-        <Animated.View aria-hidden style={[styles.scale, scaleStyle]}>
-          {mountedKgs.map(wholeKg => (
-            <RulerSegment key={wholeKg} wholeKg={wholeKg} />
-          ))}
-        </Animated.View>
+        {mountedKgs.map(wholeKg => (
+          <RulerSegment key={wholeKg} wholeKg={wholeKg} position={position} />
+        ))}
         <EdgeFade color={colors.card} />
         <View style={[styles.needle, { backgroundColor: colors.user }]} />
       </View>
@@ -90,6 +86,5 @@ const styles = StyleSheet.create({
     height: 92,
     overflow: 'hidden',
   },
-  scale: { position: 'absolute', left: '50%', width: '50%', height: '100%' },
   needle: { width: 5, height: 58, borderRadius: RADIUS.pill },
 });

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import {
+  cancelAnimation,
   clamp,
   Easing,
   useAnimatedReaction,
@@ -20,6 +21,8 @@ const MAX_TENTHS = toTenths(MEASUREMENT_LIMITS.weight.max);
 const MIN_FLING_VELOCITY = 300;
 const FLING_SECONDS = 0.12;
 const ACTIVATION_DISTANCE = 4;
+/** A touch that first moves this far vertically scrolls the screen instead. */
+const SCROLL_DISTANCE = 10;
 const SETTLE_EASING = Easing.out(Easing.cubic);
 
 /**
@@ -52,15 +55,18 @@ export function useRulerGesture(
   useAnimatedReaction(
     () => Math.round(position.get()),
     (tick, previousTick) => {
-      if (isUserDriven.get() && tick !== previousTick)
+      if (isUserDriven.get() && tick !== previousTick) {
         scheduleOnRN(reportDrag, tick);
+      }
     }
   );
 
   const gesture = Gesture.Pan()
     .withTestId('ruler-pan')
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .failOffsetY([-SCROLL_DISTANCE, SCROLL_DISTANCE])
     .onStart(() => {
+      cancelAnimation(position);
       isUserDriven.set(true);
       dragOrigin.set(position.get());
     })

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { Side, Winner } from '../../domain/challenge/types';
+import { useIsTextLarge } from '../../theme/breakpoints';
 import { SPACING } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { Row } from '../layout/Row';
@@ -30,6 +31,12 @@ export function VersusBars({
   formatValue,
 }: VersusBarsProps) {
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
+  const caption = (
+    <Text variant="caption" color="neutral" align="center">
+      {label}
+    </Text>
+  );
   const userText = userValue === null ? missingText : formatValue(userValue);
   const buddyText = formatValue(buddyValue);
   const getShare = (value: number) =>
@@ -44,7 +51,8 @@ export function VersusBars({
       aria-label={`${label}: you ${userText}, ${buddyName} ${buddyText}`}
       style={styles.container}
     >
-      <Row justify="space-between">
+      {isTextLarge && caption}
+      <Row wraps={isTextLarge} gap="xs" justify="space-between">
         {userValue === null ? (
           <Text variant="speech" color="neutral">
             {userText}
@@ -55,10 +63,12 @@ export function VersusBars({
             {renderCheck('user')}
           </Row>
         )}
-        <Text variant="caption" color="neutral" align="center">
-          {label}
-        </Text>
-        <Row gap="xs" justify="flex-end" style={styles.side}>
+        {!isTextLarge && caption}
+        <Row
+          gap="xs"
+          justify="flex-end"
+          style={[styles.side, isTextLarge && styles.trailing]}
+        >
           {renderCheck('buddy')}
           <Text variant="subheading">{buddyText}</Text>
         </Row>
@@ -75,5 +85,6 @@ export function VersusBars({
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.xs },
+  trailing: { flexGrow: 1 },
   side: { minWidth: '26%' },
 });

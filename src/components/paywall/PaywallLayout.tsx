@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useCharacterHeight } from '../../hooks/useCharacterHeight';
+import { useIsTextLarge } from '../../theme/breakpoints';
 import { SPACING } from '../../theme/tokens';
 import { BuddyCharacter } from '../characters/Character';
 import { Row } from '../layout/Row';
@@ -21,13 +21,16 @@ const BENEFITS = [
   'Graphs for the whole challenge',
   'Every past challenge in History',
 ];
-const CHARACTER_SCALE = 0.8;
+const CHARACTER_HEIGHT_PER_WIDTH = 0.45;
 
 export function PaywallLayout({ footer, children }: PaywallLayoutProps) {
-  const height = useCharacterHeight() * CHARACTER_SCALE;
+  const { width } = useWindowDimensions();
+  const height = width * CHARACTER_HEIGHT_PER_WIDTH;
+  // With large text, a pinned footer would leave no room for the plans.
+  const isFooterPinned = !useIsTextLarge();
   return (
     <SceneScreen
-      layout="expanded"
+      layout="banner"
       cornerAction={<BackButton variant="close" />}
       scene={
         <Row justify="center">
@@ -45,7 +48,7 @@ export function PaywallLayout({ footer, children }: PaywallLayoutProps) {
           />
         </Row>
       }
-      footer={footer}
+      footer={isFooterPinned && footer}
     >
       <ScreenTitle title="Weighmate Premium" align="center" />
       <View style={styles.benefits}>
@@ -57,6 +60,7 @@ export function PaywallLayout({ footer, children }: PaywallLayoutProps) {
         ))}
       </View>
       {children}
+      {!isFooterPinned && footer}
     </SceneScreen>
   );
 }

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { Product } from '../../domain/premium/plans';
+import { useIsTextLarge } from '../../theme/breakpoints';
 import { SPACING } from '../../theme/tokens';
 import { Row } from '../layout/Row';
 import { Badge } from '../ui/Badge';
@@ -23,6 +24,7 @@ export function PlanCard({
   onPress,
 }: PlanCardProps) {
   const { name, period } = PLAN_LABELS[product.plan];
+  const isTextLarge = useIsTextLarge();
   const saving = savingPercent === null ? null : `Save ${savingPercent}%`;
   return (
     <RadioCard
@@ -33,7 +35,10 @@ export function PlanCard({
     >
       <RadioMark isSelected={isSelected} />
       <Row wraps gap="xs" justify="flex-end" style={styles.details}>
-        <Row wraps style={styles.name}>
+        <Row
+          wraps
+          style={[styles.name, { flexBasis: isTextLarge ? '100%' : '30%' }]}
+        >
           <Text variant="bodyStrong">{name}</Text>
           {saving !== null && <Badge label={saving} tone="success" />}
         </Row>
@@ -52,6 +57,6 @@ export function PlanCard({
 
 const styles = StyleSheet.create({
   details: { flex: 1, paddingRight: SPACING.xs },
-  name: { flexGrow: 1, flexBasis: '45%', rowGap: 0 },
+  name: { flexGrow: 1, rowGap: 0 },
   price: { flexShrink: 1 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { getProcessFigures } from '../../domain/challenge/processFigures';
 import type { ChallengeRecord } from '../../domain/challenge/types';
 import { formatKm, formatOptional } from '../../domain/quantityText';
+import { useIsTextLarge } from '../../theme/breakpoints';
 import type { Tone } from '../../theme/colors';
 import { SPACING } from '../../theme/tokens';
 import { Row } from '../layout/Row';
@@ -54,8 +55,9 @@ export function ProcessPanel({ record }: ProcessPanelProps) {
 }
 
 function Figure({ icon, tone, ...stat }: FigureProps) {
+  const isTextLarge = useIsTextLarge();
   return (
-    <Row style={styles.figure}>
+    <Row style={{ width: isTextLarge ? '100%' : '50%' }}>
       <IconCircle icon={icon} tone={tone} />
       <Stat {...stat} align="left" />
     </Row>
@@ -69,5 +71,4 @@ const styles = StyleSheet.create({
     columnGap: 0,
     rowGap: SPACING.md,
   },
-  figure: { width: '50%' },
 });

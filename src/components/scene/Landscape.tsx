@@ -23,14 +23,14 @@ const FAR_HILL_PATH =
 const NEAR_HILL_PATH = 'M0 168 C110 152 270 150 390 164 V240 H0Z';
 const CLOUD_PATH =
   'M11 32 A11 11 0 0 1 13 10 A17 17 0 0 1 44 10 A11 11 0 0 1 47 32Z';
-const MOON_PATH = 'M196 28 A15 15 0 1 0 210 48 A12.5 12.5 0 0 1 196 28Z';
+const MOON_PATH = 'M196 54 A15 15 0 1 0 210 74 A12.5 12.5 0 0 1 196 54Z';
 const SUN_Y = { morning: 150, day: null, evening: 158, night: null };
 const STARS = [
   [24, 22],
   [52, 40],
   [160, 30],
-  [182, 78],
-  [226, 62],
+  [174, 102],
+  [226, 46],
   [344, 26],
   [372, 56],
 ] as const;

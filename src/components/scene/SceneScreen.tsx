@@ -13,8 +13,9 @@ interface SceneScreenProps extends Omit<ScreenProps, 'hero' | 'topColor'> {
   /**
    * `overlapped`: the first card covers the scene's lower edge.
    * `expanded`: the scene takes the height that the content leaves free.
+   * `banner`: the scene keeps one height, whatever the content.
    */
-  layout: 'overlapped' | 'expanded';
+  layout: 'overlapped' | 'expanded' | 'banner';
 }
 
 /** A screen that opens with the landscape, under a sky that follows the time of day. */
@@ -49,6 +50,12 @@ const styles = StyleSheet.create({
   overlapped: {
     paddingBottom: SPACING.xxl,
     marginBottom: -SPACING.xxl - SPACING.xs,
+  },
+  banner: {
+    width: '100%',
+    aspectRatio: 2,
+    paddingBottom: SPACING.xs,
+    marginBottom: SPACING.sm,
   },
   expanded: {
     flexGrow: 2,

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { toInstant, toLocalTime } from '../../domain/calendar';
 import { DEFAULT_REMINDER_TIME } from '../../domain/reminders/reminderPlan';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppStore, useServices } from '../../hooks/useAppRuntime';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useToday } from '../../hooks/useStoreValues';
@@ -38,6 +39,7 @@ export function ReminderRows() {
   const instant = toInstant(useToday(), time);
   const isOn = savedTime !== null && problem === null;
   const offText = problem ? PROBLEM_TEXTS[problem] : 'Off';
+  useAnnouncement(problem && PROBLEM_TEXTS[problem]);
 
   return (
     <>

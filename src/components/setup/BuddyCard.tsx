@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BUDDY_PROFILES, type BuddyProfile } from '../../domain/buddy/profiles';
 import type { BuddyId } from '../../domain/buddy/types';
 import { formatInteger } from '../../domain/quantityText';
+import { useIsTextLarge } from '../../theme/breakpoints';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { BuddyCharacter, type BuddyPose } from '../characters/Character';
@@ -42,7 +43,8 @@ export function BuddyCard({
   isLocked,
   onPress,
 }: BuddyCardProps) {
-  const { buddyTints } = useColors();
+  const { portraitTints } = useColors();
+  const isTextLarge = useIsTextLarge();
   const portraitHeight =
     useWindowDimensions().width * PORTRAIT_HEIGHT_PER_WINDOW_WIDTH;
   const profile = BUDDY_PROFILES[buddyId];
@@ -55,44 +57,50 @@ export function BuddyCard({
       isSelected={isSelected}
       onPress={onPress}
     >
-      <View style={[styles.portrait, { backgroundColor: buddyTints[buddyId] }]}>
-        <BuddyCharacter
-          buddyId={buddyId}
-          stage={1}
-          pose={PORTRAIT_POSES[buddyId]}
-          height={portraitHeight}
-        />
-      </View>
-      <View style={styles.texts}>
-        <Row wraps gap="xs" justify="space-between">
-          <Text variant="heading">{profile.name}</Text>
-          {isLocked ? (
-            <Badge label="Premium" tone="warning" icon="lock-closed" />
-          ) : (
-            <RadioMark isSelected={isSelected} />
-          )}
-        </Row>
-        <Text variant="caption" color="neutral">
-          {profile.level}
-        </Text>
-        <Text variant="small">{profile.description}</Text>
-        <Row gap="xs">
-          <Icon name="footsteps" size={14} color="neutral" />
+      <Row gap="md" stacks={isTextLarge} style={styles.content}>
+        <View
+          style={[styles.portrait, { backgroundColor: portraitTints[buddyId] }]}
+        >
+          <BuddyCharacter
+            buddyId={buddyId}
+            stage={1}
+            pose={PORTRAIT_POSES[buddyId]}
+            height={portraitHeight}
+          />
+        </View>
+        <View style={styles.texts}>
+          <Row wraps gap="xs" justify="space-between">
+            <Text variant="heading">{profile.name}</Text>
+            {isLocked ? (
+              <Badge label="Premium" tone="warning" icon="lock-closed" />
+            ) : (
+              <RadioMark isSelected={isSelected} />
+            )}
+          </Row>
           <Text variant="caption" color="neutral">
-            {steps}
+            {profile.level}
           </Text>
-        </Row>
-      </View>
+          <Text variant="small">{profile.description}</Text>
+          <Row gap="xs">
+            <Icon name="footsteps" size={14} color="neutral" />
+            <Text variant="caption" color="neutral">
+              {steps}
+            </Text>
+          </Row>
+        </View>
+      </Row>
     </RadioCard>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { flex: 1 },
   portrait: {
+    alignItems: 'center',
     alignSelf: 'stretch',
     justifyContent: 'center',
     paddingTop: SPACING.xs,
     borderRadius: RADIUS.control,
   },
-  texts: { flex: 1, gap: SPACING.xs },
+  texts: { flexGrow: 1, flexShrink: 1, gap: SPACING.xs },
 });

@@ -1,5 +1,11 @@
-import { type ReactNode, useState } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect, useState } from 'react';
+import {
+  Keyboard,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -40,6 +46,10 @@ export function Dialog({
   const insets = useSafeAreaInsets();
   const [choice, setChoice] = useState<DialogAction | 'dismissed' | null>(null);
 
+  const marginTop = insets.top + SPACING.sm;
+
+  useEffect(() => Keyboard.dismiss(), []);
+
   const handleDismiss = () => setChoice(current => current ?? 'dismissed');
 
   function handleHidden() {
@@ -71,11 +81,15 @@ export function Dialog({
       onBackButtonPress={handleDismiss}
       onModalHide={handleHidden}
       style={{
-        marginTop: insets.top + SPACING.sm,
+        marginTop,
         marginBottom: insets.bottom + SPACING.sm,
       }}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={marginTop}
+        style={styles.container}
+      >
         <View
           onAccessibilityEscape={handleDismiss}
           style={[styles.sheet, { backgroundColor: colors.card }]}

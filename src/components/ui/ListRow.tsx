@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsTextLarge } from '../../theme/breakpoints';
 import type { Tone } from '../../theme/colors';
 import { Row } from '../layout/Row';
 import { Icon, type IconName } from './Icon';
@@ -13,11 +14,17 @@ export interface ListRowProps {
   tone: Tone;
   title: string;
   subtitle?: string;
-  /** Short text at the end of the row. */
+  /** Short text across from the title. */
   value?: string;
+  valueEmphasis?: keyof typeof VALUE_STYLES;
   trailing?: ReactNode;
   onPress?: () => void;
 }
+
+const VALUE_STYLES = {
+  low: { variant: 'small', color: 'neutral' },
+  high: { variant: 'subheading', color: 'text' },
+} as const;
 
 export function ListRow({
   icon,
@@ -25,30 +32,32 @@ export function ListRow({
   title,
   subtitle,
   value,
+  valueEmphasis = 'low',
   trailing,
   onPress,
 }: ListRowProps) {
+  const isTextLarge = useIsTextLarge();
   const content = (
     <Row gap="md" style={styles.row}>
-      <IconCircle icon={icon} tone={tone} />
+      {!isTextLarge && <IconCircle icon={icon} tone={tone} />}
       <View style={styles.texts}>
-        <Text
-          variant="bodyStrong"
-          color={tone === 'danger' ? 'danger' : 'text'}
-        >
-          {title}
-        </Text>
+        <Row wraps justify="space-between" style={styles.titleLine}>
+          <Text
+            variant="bodyStrong"
+            color={tone === 'danger' ? 'danger' : 'text'}
+          >
+            {title}
+          </Text>
+          {value !== undefined && (
+            <Text {...VALUE_STYLES[valueEmphasis]}>{value}</Text>
+          )}
+        </Row>
         {subtitle !== undefined && (
           <Text variant="small" color="neutral">
             {subtitle}
           </Text>
         )}
       </View>
-      {value !== undefined && (
-        <Text variant="small" color="neutral">
-          {value}
-        </Text>
-      )}
       {trailing}
       {onPress && <Icon name="chevron-forward" size={18} color="neutral" />}
     </Row>
@@ -68,4 +77,5 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { paddingVertical: 10 },
   texts: { flex: 1 },
+  titleLine: { rowGap: 0 },
 });

@@ -1,14 +1,18 @@
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastMessage, {
   type ToastConfig,
   type ToastConfigParams,
 } from 'react-native-toast-message';
 
-import { SCREEN_MARGIN, SPACING } from '../../theme/tokens';
+import {
+  CARD_SHADOW,
+  RADIUS,
+  SCREEN_MARGIN,
+  SPACING,
+} from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
-import { Card } from './Card';
 import { IconCircle } from './IconCircle';
 import { Text } from './Text';
 
@@ -54,17 +58,25 @@ export function ToastHost() {
 function ToastCard({ title, message, leading }: ToastContent) {
   const colors = useColors();
   return (
-    <Card style={[styles.card, { borderColor: colors.border }]}>
+    <Pressable
+      testID="toast"
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => ToastMessage.hide()}
+      style={[styles.card, { backgroundColor: colors.toast }]}
+    >
       {leading ?? <IconCircle icon="checkmark" tone="success" />}
       <View style={styles.texts}>
-        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="bodyStrong" color="onButton">
+          {title}
+        </Text>
         {message !== undefined && (
-          <Text variant="small" color="neutral">
+          <Text variant="small" color="onButton">
             {message}
           </Text>
         )}
       </View>
-    </Card>
+    </Pressable>
   );
 }
 
@@ -75,7 +87,9 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     gap: SPACING.md,
     marginHorizontal: SCREEN_MARGIN - SPACING.xs,
-    borderWidth: 1,
+    padding: SPACING.md,
+    borderRadius: RADIUS.card,
+    boxShadow: CARD_SHADOW,
   },
   texts: { flex: 1 },
 });

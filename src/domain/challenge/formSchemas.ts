@@ -54,8 +54,9 @@ function findGoalError(body: BodySize, goalWeightKg: number): string | null {
   if (goalWeightKg >= range.minKg) return null;
 
   const advice = `Choose ${formatKg(range.minKg)} or more.`;
-  if (isUnderweight(goalWeightKg, body.heightCm))
+  if (isUnderweight(goalWeightKg, body.heightCm)) {
     return `${bmiMessage} ${advice}`;
+  }
   return range.minKg === MEASUREMENT_LIMITS.weight.min
     ? `That’s below the lowest weight you can log. ${advice}`
     : `That’s more than 20% below your start weight. ${advice}`;

@@ -34,8 +34,9 @@ export function forecastWeight(
 ): Forecast {
   const latestEntry = weightEntries.at(-1);
   const missingDayCount = MIN_LOGGED_DAYS - weightEntries.length;
-  if (!latestEntry || missingDayCount > 0)
+  if (!latestEntry || missingDayCount > 0) {
     return { kind: 'needsMoreDays', missingDayCount };
+  }
   const currentDate = getCurrentDate(challenge, today);
   if (countDaysBetween(latestEntry.date, currentDate) > MAX_ENTRY_AGE_DAYS) {
     return { kind: 'needsRecentEntry' };
@@ -47,15 +48,17 @@ export function forecastWeight(
     trendWeightKg: roundToTenth(weightKg),
     weeklyChangeKg: roundToTenth(slopeKgPerDay * DAYS_PER_WEEK),
   };
-  if (latestEntry.weightKg <= goalWeightKg)
+  if (latestEntry.weightKg <= goalWeightKg) {
     return { kind: 'goalReached', ...figures };
+  }
   if (figures.weeklyChangeKg === 0) return { kind: 'flat', ...figures };
   if (figures.weeklyChangeKg > 0) return { kind: 'rising', ...figures };
 
   const daysLeft = countDaysLeft(challenge, today);
   const deadlineWeightKg = roundToTenth(weightKg + slopeKgPerDay * daysLeft);
-  if (deadlineWeightKg > goalWeightKg)
+  if (deadlineWeightKg > goalWeightKg) {
     return { kind: 'behind', deadlineWeightKg, ...figures };
+  }
   const daysToGoal = Math.round((goalWeightKg - weightKg) / slopeKgPerDay);
   const goalDate = addCalendarDays(
     currentDate,

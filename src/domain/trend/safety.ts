@@ -29,8 +29,9 @@ export function findSafetyConcern(
     entry => entry.date <= date || entry.date === challenge.startDate
   );
   if (!latestEntry) return null;
-  if (isUnderweight(latestEntry.weightKg, challenge.heightCm))
+  if (isUnderweight(latestEntry.weightKg, challenge.heightCm)) {
     return 'underweight';
+  }
 
   const windowStart = addCalendarDays(date, -WINDOW_DAYS);
   if (latestEntry.date <= windowStart) return null;

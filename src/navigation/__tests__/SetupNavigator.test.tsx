@@ -9,6 +9,7 @@ import {
   getRadio,
   pressControl,
   renderApp,
+  returnToForeground,
 } from '../../../test/renderApp';
 
 test('a later setup is prefilled from the height and the last entries', async () => {
@@ -36,8 +37,10 @@ test('a lapsed subscriber cannot start again with a premium buddy', async () => 
 });
 
 describe('Edit setup on day 0', () => {
+  let device;
+
   beforeEach(async () => {
-    await launchChallenge({ durationDays: 90 });
+    device = await launchChallenge({ durationDays: 90 });
     await pressControl('Settings');
     await pressControl('Edit setup');
   });
@@ -48,6 +51,15 @@ describe('Edit setup on day 0', () => {
     await pressControl('Choose a buddy');
     await pressControl('Start with Mochi');
   }
+
+  test('says so when midnight has passed before the edit is saved', async () => {
+    device.setClock(1, '00:01');
+    await returnToForeground();
+
+    await replaceStartWeight('71');
+
+    expect(screen.getByText('Your first day has ended')).toBeOnTheScreen();
+  });
 
   test('is prefilled with the goal and the deadline', async () => {
     await pressControl('Continue');

@@ -9,7 +9,8 @@ export function HomeScreen() {
   useReminderTaps();
 
   if (!record) return <EmptyHome />;
-  if (record.challenge.status !== 'active')
+  if (record.challenge.status !== 'active') {
     return <EndedHome record={record} />;
+  }
   return <ActiveHome key={record.challenge.id} record={record} />;
 }

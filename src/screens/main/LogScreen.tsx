@@ -112,6 +112,7 @@ function EntryForm({ record, initialDate }: EntryFormProps) {
         name="weightKg"
         render={({ field, fieldState }) => (
           <WeightCard
+            inputRef={field.ref}
             text={field.value}
             error={fieldState.error?.message}
             previousEntry={findPreviousEntry(weightEntries, date)}

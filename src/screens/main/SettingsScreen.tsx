@@ -35,6 +35,11 @@ export function SettingsScreen({ navigation }: AppScreenProps<'Settings'>) {
   const today = useToday();
   const plan = useAppStore('premium', state => state.plan);
 
+  function handleAbandoned() {
+    // Abandoning waits for a health sync, so the user may have moved on.
+    if (navigation.isFocused()) navigation.popTo('Home');
+  }
+
   return (
     <Screen header={<ScreenHeader title="Settings" />}>
       <Section title="Every day">
@@ -70,7 +75,7 @@ export function SettingsScreen({ navigation }: AppScreenProps<'Settings'>) {
             onPress={() => navigation.navigate('Setup', { mode: 'edit' })}
           />
         )}
-        {record && <AbandonRow onAbandoned={() => navigation.popTo('Home')} />}
+        {record && <AbandonRow onAbandoned={handleAbandoned} />}
         <DeleteAllRow />
       </Section>
     </Screen>

@@ -20,8 +20,9 @@ async function runSync({ device, stores }) {
   device.healthSource.permission = 'granted';
   setHealthReadings(device, { 0: { steps: 9000 }, 1: { steps: 500 } });
   await stores.health.getState().syncActivity();
-  if (stores.health.getState().syncStatus === 'failed')
+  if (stores.health.getState().syncStatus === 'failed') {
     throw new Error('Injected SQL failure');
+  }
 }
 
 const WRITES = [

@@ -25,8 +25,9 @@ async function playMorning(device, dayIndex) {
       : WINNING_DAY,
     [dayIndex]: MORNING,
   });
-  if (dayIndex === REVOCATION_DAY_INDEX)
+  if (dayIndex === REVOCATION_DAY_INDEX) {
     device.healthSource.permission = 'denied';
+  }
   if (AWAY_DAY_INDEXES.includes(dayIndex)) return;
 
   const { actions } = await launchRuntime(device);
