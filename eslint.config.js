@@ -25,6 +25,7 @@ const layerZones = LAYERS.slice(0, -1).map((layer, layerIndex) => ({
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'ios', 'android', 'coverage']),
   expoConfig,
+  { rules: { curly: ['error', 'multi-line'] } },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: [...JEST_FILES, 'e2e/**'],

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { getMaxFontScale, TEXT_STYLES } from '../../src/theme/typography';
 
+const RENDER_WAIT_MS = 300;
 const SCALES_BY_FONT_SIZE = Object.fromEntries(
   Object.values(TEXT_STYLES).map(({ fontSize }) => [
     `${fontSize}px`,
@@ -14,6 +15,11 @@ const SCALES_BY_FONT_SIZE = Object.fromEntries(
  * no such setting, so each text is enlarged by the app's own rule.
  */
 export async function enlargeText(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    document.documentElement.dataset.fontScale = '2';
+    window.visualViewport?.dispatchEvent(new Event('resize'));
+  });
+  await page.waitForTimeout(RENDER_WAIT_MS);
   await page.evaluate(scalesByFontSize => {
     const texts = [
       ...document.querySelectorAll<HTMLElement>(

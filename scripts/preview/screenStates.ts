@@ -1,5 +1,5 @@
 // Every screen and state, as the actions that reach it.
-import type { FakeModes } from '../../dev/devState';
+import type { FakeModes } from '../../dev/fakeModes';
 import type { ScenarioName } from '../../dev/scenarios/scenarios';
 import {
   COMPLETE_ONBOARDING,

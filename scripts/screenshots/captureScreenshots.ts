@@ -47,8 +47,9 @@ async function saveScreenshots(page: Page, pathPrefix: string): Promise<void> {
   await page.waitForTimeout(RENDER_WAIT_MS);
   await scrollContent(page, 'start');
   await page.screenshot({ path: `${pathPrefix}.png` });
-  if (await scrollContent(page, 'end'))
+  if (await scrollContent(page, 'end')) {
     await page.screenshot({ path: `${pathPrefix}.end.png` });
+  }
 }
 
 async function captureState(
