@@ -1,8 +1,9 @@
 // Android ignores fontWeight for fonts loaded at run time, so each weight is a family.
+// The names are PostScript names, the only ones that SVG text resolves on iOS.
 export const FONT_FAMILIES = {
-  semiBold: 'Nunito_600SemiBold',
-  bold: 'Nunito_700Bold',
-  extraBold: 'Nunito_800ExtraBold',
+  semiBold: 'Nunito-SemiBold',
+  bold: 'Nunito-Bold',
+  extraBold: 'Nunito-ExtraBold',
 };
 
 const { semiBold, bold, extraBold } = FONT_FAMILIES;

@@ -118,13 +118,6 @@ export const ChartSeries = memo(function ChartSeries({
           tickLabels: { ...tickLabels, textAnchor: getDateAnchor },
         }}
       />
-      {userLine.length > 1 && (
-        <VictoryArea
-          {...frame}
-          data={userLine}
-          style={{ data: { fill: `url(#${gradientId})` } }}
-        />
-      )}
       {buddyLine.length > 1 && (
         <VictoryLine
           {...frame}
@@ -139,11 +132,12 @@ export const ChartSeries = memo(function ChartSeries({
         />
       )}
       {userLine.length > 1 && (
-        <VictoryLine
+        <VictoryArea
           {...frame}
           data={userLine}
           style={{
             data: {
+              fill: `url(#${gradientId})`,
               stroke: colors.user,
               strokeWidth: 2.75,
               strokeLinejoin: 'round',

@@ -1,5 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { RefreshControl } from 'react-native';
 
 import { getDailyLine } from '../../domain/buddy/dailyLine';
@@ -27,8 +26,8 @@ import { CheerDialog } from '../cheer/CheerDialog';
 import { DailyNotices } from '../feedback/DailyNotices';
 import { StageCelebration } from '../feedback/StageCelebration';
 import { SceneScreen } from '../scene/SceneScreen';
-import { Button } from '../ui/Button';
 import { ChallengeLinks } from './ChallengeLinks';
+import { FinalMatchButton } from './FinalMatchButton';
 import { HomeHeader } from './HomeHeader';
 import { LogButton } from './LogButton';
 import { SafetyWarning } from './SafetyWarning';
@@ -39,22 +38,8 @@ interface ActiveHomeProps {
   record: ChallengeRecord;
 }
 
-/** Opens the final match once per launch, without covering another screen. */
-function useFinalMatchPrompt(challengeId: string, isDue: boolean): void {
-  const navigation = useNavigation();
-  const isFocused = useIsFocused();
-  const hasPromptedRef = useRef(false);
-
-  useEffect(() => {
-    if (!isDue || !isFocused || hasPromptedRef.current) return;
-    hasPromptedRef.current = true;
-    navigation.navigate('FinalResult', { challengeId });
-  }, [challengeId, isDue, isFocused, navigation]);
-}
-
 export function ActiveHome({ record }: ActiveHomeProps) {
   const { challenge, weightEntries } = record;
-  const navigation = useNavigation();
   const colors = useColors();
   const context = useMatchContext();
   const [refresh, isRefreshing] = useAsyncAction(
@@ -68,7 +53,6 @@ export function ActiveHome({ record }: ActiveHomeProps) {
   const cheer = findByDate(record.cheers, day.date);
   const safetyConcern = findSafetyConcern(record, day.date);
   const isFinalDue = isFinalMatchDue(challenge, today);
-  useFinalMatchPrompt(challenge.id, isFinalDue);
 
   return (
     <SceneScreen
@@ -99,13 +83,7 @@ export function ActiveHome({ record }: ActiveHomeProps) {
       }
       footer={
         isFinalDue ? (
-          <Button
-            label="Go to the final match"
-            icon="trophy"
-            onPress={() =>
-              navigation.navigate('FinalResult', { challengeId: challenge.id })
-            }
-          />
+          <FinalMatchButton challengeId={challenge.id} />
         ) : (
           <LogButton
             isTodayLogged={findByDate(weightEntries, day.date) !== undefined}

@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DURATION_MS, RADIUS, SPACING } from '../../theme/tokens';
@@ -46,7 +47,13 @@ export function Dialog({
   const insets = useSafeAreaInsets();
   const [choice, setChoice] = useState<DialogAction | 'dismissed' | null>(null);
 
-  const marginTop = insets.top + SPACING.sm;
+  // The library replaces a duration of 0 with its default.
+  const fadeDurationMs = useReducedMotion() ? 1 : DURATION_MS.short;
+  const sheetStyle = {
+    backgroundColor: colors.card,
+    marginTop: insets.top + SPACING.sm,
+    marginBottom: insets.bottom + SPACING.sm,
+  };
 
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -63,36 +70,30 @@ export function Dialog({
       aria-label={title}
       animationIn="fadeIn"
       animationOut="fadeOut"
-      animationInTiming={DURATION_MS.short}
-      animationOutTiming={DURATION_MS.short}
-      backdropTransitionInTiming={DURATION_MS.short}
-      backdropTransitionOutTiming={DURATION_MS.short}
-      backdropOpacity={0.6}
-      useNativeDriverForBackdrop
+      animationInTiming={fadeDurationMs}
+      animationOutTiming={fadeDurationMs}
+      // The library's backdrop flickers when it closes, so the content draws one.
+      hasBackdrop={false}
       statusBarTranslucent
-      customBackdrop={
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={handleDismiss}
-          style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
-        />
-      }
+
       onBackButtonPress={handleDismiss}
       onModalHide={handleHidden}
-      style={{
-        marginTop,
-        marginBottom: insets.bottom + SPACING.sm,
-      }}
+      style={styles.modal}
     >
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={handleDismiss}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+      />
       <KeyboardAvoidingView
         behavior="padding"
-        keyboardVerticalOffset={marginTop}
+
         style={styles.container}
       >
         <View
           onAccessibilityEscape={handleDismiss}
-          style={[styles.sheet, { backgroundColor: colors.card }]}
+          style={[styles.sheet, sheetStyle]}
         >
           <ScrollView
             bounces={false}
@@ -130,9 +131,14 @@ export const CANCEL_ACTION: DialogAction = {
 };
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1 },
+  modal: { margin: 0 },
   container: { flex: 1, justifyContent: 'center', pointerEvents: 'box-none' },
-  sheet: { flexShrink: 1, borderRadius: RADIUS.scene, overflow: 'hidden' },
+  sheet: {
+    flexShrink: 1,
+    marginHorizontal: SPACING.lg,
+    borderRadius: RADIUS.scene,
+    overflow: 'hidden',
+  },
   content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xxl },
   actions: { gap: SPACING.xs, marginTop: SPACING.xs },
 });

@@ -4,7 +4,7 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
-import { VictoryLine, VictoryScatter } from 'victory-native';
+import { VictoryArea, VictoryScatter } from 'victory-native';
 
 import { launchChallenge } from '../../../../test/journeys';
 import { getHeading, getRadio, pressControl } from '../../../../test/renderApp';
@@ -22,8 +22,7 @@ async function openGraphs(options) {
 
 const getGraph = () => screen.getByRole('img', { name: /^\w+ graph\./ });
 const getReadout = () => screen.getByTestId('chart-readout');
-const getUserLineProps = () =>
-  screen.UNSAFE_getAllByType(VictoryLine).at(-1).props;
+const getUserLineProps = () => screen.UNSAFE_getByType(VictoryArea).props;
 
 async function dragGraph(fromX, toX) {
   await act(async () =>
