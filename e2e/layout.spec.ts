@@ -21,7 +21,7 @@ function findLayoutDefects() {
   const defects = [];
 
   for (const control of selectVisible(
-    'input, [role="button"], [role="radio"], [role="tab"], [role="switch"], [role="slider"]'
+    'input, [role="button"], [role="radio"], [role="switch"], [role="slider"]'
   )) {
     const { width, height } = control.getBoundingClientRect();
     if (!control.ariaLabel) {

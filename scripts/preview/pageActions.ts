@@ -5,7 +5,7 @@ import type { DevCommand } from '../../dev/commands';
 
 export type PageAction = (page: Page) => Promise<unknown>;
 
-type ControlRole = 'button' | 'radio' | 'tab' | 'switch';
+type ControlRole = 'button' | 'radio' | 'switch';
 
 export function tapControl(
   name: string | RegExp,

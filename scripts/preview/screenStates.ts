@@ -178,8 +178,8 @@ const LOG_STATES = {
 
 const REVIEW_STATES = {
   'graphs-weight': [HOME, tapControl('Graphs')],
-  'graphs-waist': [HOME, tapControl('Graphs'), tapControl('Waist', 'tab')],
-  'graphs-steps': [HOME, tapControl('Graphs'), tapControl('Steps', 'tab')],
+  'graphs-waist': [HOME, tapControl('Graphs'), tapControl('Waist', 'radio')],
+  'graphs-steps': [HOME, tapControl('Graphs'), tapControl('Steps', 'radio')],
   'graphs-first-day': [openScenario('challenge-start'), tapControl('Graphs')],
   'graphs-whole-challenge': [openScenario('final-push'), tapControl('Graphs')],
   'graphs-extreme-weight': [
@@ -189,7 +189,7 @@ const REVIEW_STATES = {
   'graphs-extreme-steps': [
     openScenario('extreme-values'),
     tapControl('Graphs'),
-    tapControl('Steps', 'tab'),
+    tapControl('Steps', 'radio'),
   ],
   'graphs-empty': [
     HOME,

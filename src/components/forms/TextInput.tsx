@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import { type Ref, useState } from 'react';
 import {
   StyleSheet,
   TextInput as NativeTextInput,
@@ -17,8 +17,15 @@ export interface TextInputProps extends NativeTextInputProps {
 
 const { fontFamily, fontSize } = TEXT_STYLES.heading;
 
-export function TextInput({ label, style, ...inputProps }: TextInputProps) {
+export function TextInput({
+  label,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextInputProps) {
   const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <NativeTextInput
       aria-label={label}
@@ -26,7 +33,16 @@ export function TextInput({ label, style, ...inputProps }: TextInputProps) {
       returnKeyType="done"
       autoComplete="off"
       autoCorrect={false}
-      selectTextOnFocus
+      // Android would select the text again when a focused input changes size.
+      selectTextOnFocus={!isFocused}
+      onFocus={event => {
+        setIsFocused(true);
+        onFocus?.(event);
+      }}
+      onBlur={event => {
+        setIsFocused(false);
+        onBlur?.(event);
+      }}
       maxFontSizeMultiplier={getMaxFontScale(fontSize)}
       style={[styles.input, { color: colors.text }, style]}
       {...inputProps}

@@ -96,6 +96,8 @@ export function ActiveHome({ record }: ActiveHomeProps) {
           refreshing={isRefreshing}
           onRefresh={refresh}
           tintColor={colors.text}
+          colors={[colors.user]}
+          progressBackgroundColor={colors.card}
         />
       }
     >

@@ -21,7 +21,7 @@ export function SegmentedControl<Value extends string>({
   const colors = useColors();
   return (
     <View
-      role="tablist"
+      role="radiogroup"
       style={[styles.track, { backgroundColor: colors.border }]}
     >
       {options.map(option => {
@@ -29,9 +29,9 @@ export function SegmentedControl<Value extends string>({
         return (
           <Touchable
             key={option.value}
-            role="tab"
+            role="radio"
             label={option.label}
-            aria-selected={isSelected}
+            aria-checked={isSelected}
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >

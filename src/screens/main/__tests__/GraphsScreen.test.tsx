@@ -110,7 +110,7 @@ describe('the user’s line', () => {
       readings: { 0: { steps: 6000 }, 2: { steps: 900 } },
     });
 
-    await pressControl('Steps', 'tab');
+    await pressControl('Steps', 'radio');
 
     expect(getUserLineProps().data.map(({ y }) => y)).toEqual([
       6000,
@@ -134,7 +134,7 @@ describe('the user’s line', () => {
     'when empty on the %s graph offers "%s"',
     async (tabName, actionName, heading) => {
       await openGraphs(DAY_20);
-      await pressControl(tabName, 'tab');
+      await pressControl(tabName, 'radio');
 
       await pressControl(actionName);
 
@@ -174,7 +174,7 @@ test.each([
     readings: { 18: { steps: 6000 }, 19: { steps: 8000 }, 20: { steps: 100 } },
   });
 
-  await pressControl(tabName, 'tab');
+  await pressControl(tabName, 'radio');
 
   for (const figure of figures) {
     expect(screen.getByLabelText(figure)).toBeOnTheScreen();
