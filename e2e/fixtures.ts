@@ -1,7 +1,5 @@
 import { expect, test as baseTest } from '@playwright/test';
 
-import { startPreviewServer } from '../scripts/preview/previewServer';
-
 /** Fails any test that logs an error or sends a request to another origin. */
 export const test = baseTest.extend({
   context: async ({ context, baseURL }, provide) => {

@@ -53,11 +53,15 @@ test('a tap, a drag on the ruler and a tap save a weight', async ({ page }) => {
   ]);
 
   const ruler = page.getByRole('slider', { name: 'Weight ruler' });
-  await ruler.dragTo(ruler, {
-    sourcePosition: { x: 100, y: 30 },
-    targetPosition: { x: 140, y: 30 },
-    steps: 20,
-  });
+  await ruler.hover();
+  const { x, y, width, height } = await ruler.boundingBox();
+  await page.mouse.down();
+  // Slow enough not to count as a fling.
+  for (let distance = 4; distance <= 40; distance += 4) {
+    await page.mouse.move(x + width / 2 + distance, y + height / 2);
+    await page.waitForTimeout(30);
+  }
+  await page.mouse.up();
   await expect(ruler).toHaveAttribute('aria-valuetext', '67.1 kg');
   await tapControl('Save')(page);
 

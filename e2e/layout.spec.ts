@@ -19,6 +19,9 @@ function findLayoutDefects() {
         element.checkVisibility() && !element.closest('[aria-hidden="true"]')
     );
   const defects = [];
+  if (document.body.scrollWidth > window.innerWidth) {
+    defects.push('page wider than the window');
+  }
 
   for (const control of selectVisible(
     'input, [role="button"], [role="radio"], [role="switch"], [role="slider"]'

@@ -39,7 +39,7 @@ export function advanceTimers(durationMs = SETTLE_TIME_MS) {
 export async function renderApp(device) {
   render(<App services={device} />, { wrapper: WindowProviders });
   await advanceTimers(0);
-  await advanceTimers(0);
+  await advanceTimers();
 }
 
 export async function relaunchApp(device) {

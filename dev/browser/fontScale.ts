@@ -1,8 +1,8 @@
 import { Dimensions } from 'react-native';
 
 /**
- * A browser always reports a font scale of 1. This reports the value of
- * `<html data-font-scale>` on each resize event, so large-text layouts can be seen.
+ * A browser always reports a font scale of 1. On each resize event, this overwrites
+ * it with the value of `<html data-font-scale>`, so large-text layouts can be seen.
  */
 export function reportFontScale(): void {
   Dimensions.addEventListener('change', ({ window }) => {

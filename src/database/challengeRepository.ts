@@ -112,7 +112,7 @@ export function listPastChallenges(
   );
 }
 
-/** Stores an active challenge with its entries and buddy days. */
+/** Stores an active challenge with its entries, cheers and buddy days. */
 export async function insertRecord(
   connection: SqlConnection,
   record: ChallengeRecord
@@ -121,6 +121,7 @@ export async function insertRecord(
   await insertRows(connection, CHALLENGE_TABLE, [record.challenge]);
   await weightRepository.saveRows(connection, id, record.weightEntries);
   await waistRepository.saveRows(connection, id, record.waistEntries);
+  await cheerRepository.saveRows(connection, id, record.cheers);
   await buddyDayRepository.saveRows(connection, id, record.buddyDays);
 }
 

@@ -9,7 +9,7 @@ import { Dialog } from '../components/ui/Dialog';
 
 /**
  * Asks before a form with unsaved changes is left by any route: the header
- * button, a swipe or Android's back button. `closeSavedForm` lifts the guard
+ * button, a swipe or Android's back button. `leaveWithoutPrompt` lifts the guard
  * and then calls `leaveScreen`.
  */
 export function useDiscardGuard(hasChanges: boolean, leaveScreen: () => void) {
@@ -17,16 +17,16 @@ export function useDiscardGuard(hasChanges: boolean, leaveScreen: () => void) {
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null
   );
-  const [isSaved, setIsSaved] = useState(false);
-  const handleSaved = useEffectEvent(leaveScreen);
+  const [isLeaving, setIsLeaving] = useState(false);
+  const handleLeave = useEffectEvent(leaveScreen);
 
-  usePreventRemove(hasChanges && !isSaved, ({ data }) =>
+  usePreventRemove(hasChanges && !isLeaving, ({ data }) =>
     setBlockedAction(data.action)
   );
 
   useEffect(() => {
-    if (isSaved) handleSaved();
-  }, [isSaved]);
+    if (isLeaving) handleLeave();
+  }, [isLeaving]);
 
   const discardDialog = blockedAction && (
     <Dialog
@@ -43,5 +43,9 @@ export function useDiscardGuard(hasChanges: boolean, leaveScreen: () => void) {
       onClose={() => setBlockedAction(null)}
     />
   );
-  return { discardDialog, isSaved, closeSavedForm: () => setIsSaved(true) };
+  return {
+    discardDialog,
+    isLeaving,
+    leaveWithoutPrompt: () => setIsLeaving(true),
+  };
 }

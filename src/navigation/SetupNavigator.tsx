@@ -29,7 +29,7 @@ export function SetupNavigator({ navigation, route }: AppScreenProps<'Setup'>) {
   const today = useToday();
   const [initialDraft] = useState(() => createSetupDraft(mode, latestRecord));
   const [draft, setDraft] = useState(initialDraft);
-  const { discardDialog, closeSavedForm } = useDiscardGuard(
+  const { discardDialog, leaveWithoutPrompt } = useDiscardGuard(
     !shallow(draft, initialDraft),
     () => navigation.popTo('Home')
   );
@@ -49,7 +49,7 @@ export function SetupNavigator({ navigation, route }: AppScreenProps<'Setup'>) {
       );
     }
     await (mode === 'edit' ? replaceChallenge(setup) : startChallenge(setup));
-    closeSavedForm();
+    leaveWithoutPrompt();
   }
 
   return (

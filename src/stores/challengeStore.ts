@@ -23,8 +23,14 @@ import { createCheer } from '../domain/buddy/cheers';
 import { assignLineKeys, hasDueLines } from '../domain/buddy/dailyLine';
 import { findByDate, type LocalDate } from '../domain/calendar';
 import { canDeleteEntry } from '../domain/challenge/entries';
-import { canEditSetup, getCurrentDate } from '../domain/challenge/timeline';
-import { createChallengeRecord } from '../domain/challenge/transitions';
+import {
+  canEditSetup,
+  getLatestChallengeDate,
+} from '../domain/challenge/timeline';
+import {
+  createChallengeRecord,
+  createReplacementRecord,
+} from '../domain/challenge/transitions';
 import type {
   ChallengeRecord,
   ChallengeSetup,
@@ -121,7 +127,7 @@ export function createChallengeStore(
       replaceChallenge: setup =>
         commitChange(async connection => {
           const record = requireActiveRecord(get());
-          const { id, seed, startDate } = record.challenge;
+          const { id, startDate } = record.challenge;
           if (!canEditSetup(record, getToday())) {
             throw new RangeError(
               `Setup is editable only on startDate ${startDate}`
@@ -130,7 +136,7 @@ export function createChallengeStore(
           await deleteChallenge(connection, id);
           await insertRecord(
             connection,
-            createChallengeRecord(setup, seed, clock.getNow())
+            createReplacementRecord(record, setup, clock.getNow())
           );
         }),
 
@@ -188,7 +194,7 @@ export function createChallengeStore(
       sendCheer: cheerKey =>
         commitChange(async connection => {
           const record = requireActiveRecord(get());
-          const date = getCurrentDate(record.challenge, getToday());
+          const date = getLatestChallengeDate(record.challenge, getToday());
           if (findByDate(record.cheers, date)) return;
           await cheerRepository.saveRows(connection, record.challenge.id, [
             createCheer(record, date, cheerKey),

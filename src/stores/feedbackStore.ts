@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import {
   addCalendarDays,
+  clampDate,
   countDaysBetween,
   findByDate,
   type LocalDate,
@@ -45,15 +46,13 @@ export function createFeedbackStore(
       const record = selectActiveRecord(challengeStore.getState());
       const { settings, updateSettings } = settingsStore.getState();
       if (!record || settings.lastOpenDate === today) return;
-      const knownOpenDates = [
-        record.challenge.startDate,
-        settings.lastOpenDate ?? [],
-      ].flat();
-      if (
-        knownOpenDates.every(
-          date => countDaysBetween(date, today) >= MIN_ABSENCE_DAYS
-        )
-      ) {
+      const { startDate } = record.challenge;
+      const lastOpenDate = clampDate(
+        settings.lastOpenDate ?? startDate,
+        startDate,
+        today
+      );
+      if (countDaysBetween(lastOpenDate, today) >= MIN_ABSENCE_DAYS) {
         set({ welcomeDate: today });
       }
       await updateSettings({ lastOpenDate: today });

@@ -7,6 +7,7 @@ import { listDatesToSync } from '../domain/match/activity';
 import type { AppServices } from '../services/AppServices';
 import type { HealthPermission } from '../services/health/HealthSource';
 import { type ChallengeStore, selectActiveRecord } from './challengeStore';
+import { createRequestTracker } from './requestTracker';
 
 const READ_TIMEOUT = { milliseconds: 20_000 };
 
@@ -38,11 +39,11 @@ export function createHealthStore(
    * key supersedes it, so a slow read never overwrites a newer one.
    */
   let runningSync: { key: string; promise: Promise<void> } | null = null;
-  let discardCount = 0;
+  const syncs = createRequestTracker();
 
   function discardRunningSync() {
     runningSync = null;
-    discardCount += 1;
+    syncs.discardRequests();
   }
 
   async function readActivity(record: ChallengeRecord, readAt: Date) {
@@ -77,16 +78,18 @@ export function createHealthStore(
     }
 
     async function runSync(record: ChallengeRecord | null, readAt: Date) {
-      const initialDiscardCount = discardCount;
-      const isDiscarded = () => discardCount !== initialDiscardCount;
+      const isDiscarded = syncs.beginRequest();
       set({ syncStatus: 'syncing' });
-      const [{ status }] = await Promise.allSettled([
-        importActivity(record, readAt, isDiscarded),
-      ]);
+      let syncStatus: HealthState['syncStatus'] = 'idle';
+      try {
+        await importActivity(record, readAt, isDiscarded);
+      } catch {
+        syncStatus = 'failed';
+      }
       // The callers of a superseded sync wait for the one that superseded it.
       if (isDiscarded()) return runningSync?.promise;
       runningSync = null;
-      set({ syncStatus: status === 'fulfilled' ? 'idle' : 'failed' });
+      set({ syncStatus });
     }
 
     return {

@@ -8,6 +8,7 @@ import {
 import { type Entitlement, getValidPlan } from '../domain/premium/entitlement';
 import type { Plan, Product, PurchaseOutcome } from '../domain/premium/plans';
 import type { AppServices } from '../services/AppServices';
+import { createRequestTracker } from './requestTracker';
 
 const QUERY_TIMEOUT = { milliseconds: 10_000 };
 /** Longer, because restoring can ask for the store account's password. */
@@ -35,9 +36,9 @@ export function createPremiumStore({
   clock,
   database,
 }: AppServices): PremiumStore {
-  let discardCount = 0;
+  const allRequests = createRequestTracker();
   /** A later query, purchase or restore outdates a query that is in flight. */
-  let revision = 0;
+  const queries = createRequestTracker();
 
   return createStore<PremiumState>((set, get) => {
     function setEntitlement(entitlement: Entitlement | null) {
@@ -46,10 +47,10 @@ export function createPremiumStore({
 
     /** Call before a store request. The result applies that request's answer. */
     function beginRequest() {
-      const initialDiscardCount = discardCount;
+      const isDiscarded = allRequests.beginRequest();
       return async (plan: Plan | null) => {
-        if (discardCount !== initialDiscardCount) return;
-        revision += 1;
+        if (isDiscarded()) return;
+        queries.discardRequests();
         const entitlement = { plan, checkedAt: clock.getNow().getTime() };
         setEntitlement(entitlement);
         // A failed cache write must not fail a purchase. The next refresh retries it.
@@ -70,14 +71,14 @@ export function createPremiumStore({
 
       refreshPlan: async () => {
         const applyAnswer = beginRequest();
-        revision += 1;
-        const queryRevision = revision;
+        queries.discardRequests();
+        const isOutdated = queries.beginRequest();
         try {
           const plan = await pTimeout(
             billing.getCurrentEntitlement(),
             QUERY_TIMEOUT
           );
-          if (revision === queryRevision) await applyAnswer(plan);
+          if (!isOutdated()) await applyAnswer(plan);
         } catch {
           // The cache may have expired since it was loaded.
           setEntitlement(get().entitlement);
@@ -103,9 +104,7 @@ export function createPremiumStore({
         return plan;
       },
 
-      discardPendingRequests: () => {
-        discardCount += 1;
-      },
+      discardPendingRequests: allRequests.discardRequests,
     };
   });
 }

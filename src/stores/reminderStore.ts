@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import { findByDate, type LocalTime, toLocalDate } from '../domain/calendar';
-import { getCurrentDate } from '../domain/challenge/timeline';
+import { getLatestChallengeDate } from '../domain/challenge/timeline';
 import type { ReminderRequest } from '../domain/reminders/reminderPlan';
 import type { AppServices } from '../services/AppServices';
 import { type ChallengeStore, selectActiveRecord } from './challengeStore';
@@ -28,7 +28,7 @@ export function createReminderStore(
     const time = settingsStore.getState().settings.reminderTime;
     if (!record || !time) return null;
     const { challenge, weightEntries } = record;
-    const date = getCurrentDate(challenge, toLocalDate(clock.getNow()));
+    const date = getLatestChallengeDate(challenge, toLocalDate(clock.getNow()));
     return {
       time,
       challenge,

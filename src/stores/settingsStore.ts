@@ -7,6 +7,7 @@ import {
   writeSettings,
 } from '../database/settingsRepository';
 import { DEFAULT_SETTINGS, type Settings } from '../domain/settings';
+import { createRequestTracker } from './requestTracker';
 
 interface SettingsState {
   settings: Settings;
@@ -20,7 +21,7 @@ export type SettingsStore = StoreApi<SettingsState>;
 
 export function createSettingsStore(): SettingsStore {
   const mutex = new Mutex();
-  let deletionCount = 0;
+  const updates = createRequestTracker();
 
   return createStore<SettingsState>((set, get) => ({
     settings: DEFAULT_SETTINGS,
@@ -28,9 +29,9 @@ export function createSettingsStore(): SettingsStore {
     loadSettings: async () => set({ settings: await readSettings() }),
 
     updateSettings: changes => {
-      const initialDeletionCount = deletionCount;
+      const isDiscarded = updates.beginRequest();
       return mutex.runExclusive(async () => {
-        if (deletionCount !== initialDeletionCount) return;
+        if (isDiscarded()) return;
         const settings = { ...get().settings, ...changes };
         await writeSettings(settings);
         set({ settings });
@@ -40,7 +41,7 @@ export function createSettingsStore(): SettingsStore {
     deleteSettings: () =>
       mutex.runExclusive(async () => {
         await clearSettings();
-        deletionCount += 1;
+        updates.discardRequests();
         set({ settings: DEFAULT_SETTINGS });
       }),
   }));

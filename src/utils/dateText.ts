@@ -25,14 +25,17 @@ export function formatDate(
 
 /** Returns "Today, Feb 1", "Yesterday, Jan 31" or "Sat, Jan 30". */
 export function formatRelativeDate(date: LocalDate, today: LocalDate): string {
-  const dayName = ['Today', 'Yesterday'][countDaysBetween(date, today)];
-  return `${dayName ?? formatDate(date, 'weekday')}, ${formatDate(date)}`;
+  const dayCount = countDaysBetween(date, today);
+  if (dayCount === 0) return `Today, ${formatDate(date)}`;
+  if (dayCount === 1) return `Yesterday, ${formatDate(date)}`;
+  return formatDate(date, 'weekdayMonthDay');
 }
 
 /** Returns "today", "yesterday" or "8 days ago". */
 export function formatAge(date: LocalDate, today: LocalDate): string {
-  const dayCount = Math.max(0, countDaysBetween(date, today));
-  return ['today', 'yesterday'][dayCount] ?? `${formatDayCount(dayCount)} ago`;
+  const dayCount = countDaysBetween(date, today);
+  if (dayCount <= 0) return 'today';
+  return dayCount === 1 ? 'yesterday' : `${formatDayCount(dayCount)} ago`;
 }
 
 export function formatDateRange(

@@ -1,7 +1,10 @@
 import { BUDDY_PROFILES } from '../../domain/buddy/profiles';
 import { getBodyStage } from '../../domain/challenge/bodyStage';
 import { getCurrentWeightKg } from '../../domain/challenge/entries';
-import { getBuddyDay, getCurrentDate } from '../../domain/challenge/timeline';
+import {
+  getBuddyDay,
+  getLatestChallengeDate,
+} from '../../domain/challenge/timeline';
 import type { ChallengeRecord } from '../../domain/challenge/types';
 import { useCharacterHeight } from '../../hooks/useCharacterHeight';
 import { useToday } from '../../hooks/useStoreValues';
@@ -18,6 +21,7 @@ interface CharacterPairProps {
   record: ChallengeRecord;
   userPose?: UserPose;
   buddyPose?: BuddyPose;
+  scale?: number;
 }
 
 /** Both characters at their current body stages. */
@@ -25,10 +29,14 @@ export function CharacterPair({
   record,
   userPose,
   buddyPose,
+  scale = 1,
 }: CharacterPairProps) {
   const { challenge } = record;
-  const height = useCharacterHeight();
-  const buddyDay = getBuddyDay(record, getCurrentDate(challenge, useToday()));
+  const height = useCharacterHeight() * scale;
+  const buddyDay = getBuddyDay(
+    record,
+    getLatestChallengeDate(challenge, useToday())
+  );
   const userStage = getBodyStage(challenge, getCurrentWeightKg(record));
   const buddyStage = getBodyStage(challenge, buddyDay.weightKg);
   const buddyName = BUDDY_PROFILES[challenge.buddyId].name;

@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
   },
   footer: {
     height: RADIUS.card,
-    marginTop: -SPACING.md,
+
     borderBottomLeftRadius: RADIUS.card,
     borderBottomRightRadius: RADIUS.card,
   },

@@ -56,7 +56,7 @@ export function Field({
         style={[
           FIELD_BOX_STYLE,
           {
-            backgroundColor: colors.card,
+            backgroundColor: isLabeled ? colors.card : colors.muted,
             borderColor: error ? colors.danger : validBorderColor,
           },
         ]}

@@ -3,7 +3,7 @@ import Svg, { Circle, Line } from 'react-native-svg';
 
 import type { GraphPoint } from '../../domain/graph/graphPoints';
 import { formatDecimal } from '../../domain/quantityText';
-import { RADIUS, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { Row } from '../layout/Row';
 import { Icon } from '../ui/Icon';
@@ -24,6 +24,8 @@ interface GoalMarkerProps {
   geometry: ChartGeometry;
   goalKg: number;
 }
+
+const LABEL_HEIGHT = 20;
 
 export function ChartCursor({
   geometry: { width, getX, getY },
@@ -65,6 +67,8 @@ export function GoalMarker({
   const [minValue] = domain.y;
   const isBelowScale = goalKg < minValue;
   const y = getY(Math.max(goalKg, minValue));
+  // The lines arrive from above, so the space under the goal is the emptier one.
+  const isLabelBelow = getY(minValue) - y >= LABEL_HEIGHT;
 
   return (
     <>
@@ -90,8 +94,7 @@ export function GoalMarker({
         style={[
           styles.goalLabel,
           {
-            bottom: CHART_HEIGHT - y + SPACING.xs,
-            backgroundColor: colors.tints.success,
+            bottom: CHART_HEIGHT - y + (isLabelBelow ? -LABEL_HEIGHT : 2),
           },
         ]}
       >
@@ -108,8 +111,6 @@ const styles = StyleSheet.create({
   goalLabel: {
     position: 'absolute',
     left: CHART_PADDING.left,
-    paddingHorizontal: SPACING.sm,
-    paddingVertical: 1,
-    borderRadius: RADIUS.pill,
+    paddingHorizontal: SPACING.xs,
   },
 });

@@ -1,3 +1,4 @@
+import { isFinalMatchDue } from '../../domain/challenge/timeline';
 import type { ChallengeRecord } from '../../domain/challenge/types';
 import { formatCount, formatKg } from '../../domain/quantityText';
 import { type Forecast, forecastWeight } from '../../domain/trend/forecast';
@@ -66,6 +67,7 @@ export function ForecastCard({ record }: ForecastCardProps) {
   const today = useToday();
   const safetyConcern = findSafetyConcern(record, today);
   if (safetyConcern) return <SafetyWarning concern={safetyConcern} />;
+  if (isFinalMatchDue(record.challenge, today)) return null;
 
   const forecast = forecastWeight(record, today);
   return (

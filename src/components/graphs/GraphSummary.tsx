@@ -11,7 +11,10 @@ import {
   getCurrentWeightKg,
   getMeanWeightKg,
 } from '../../domain/challenge/entries';
-import { getBuddyDay, getCurrentDate } from '../../domain/challenge/timeline';
+import {
+  getBuddyDay,
+  getLatestChallengeDate,
+} from '../../domain/challenge/timeline';
 import type { ChallengeRecord } from '../../domain/challenge/types';
 import type { GraphMetric, GraphPoint } from '../../domain/graph/graphPoints';
 import { calculateMean, subtractExactly } from '../../domain/numbers';
@@ -85,11 +88,12 @@ function listStepStats(
   const listUserSteps = (days: GraphPoint[]) =>
     days.flatMap(day => day.userValue ?? []);
   const allSteps = listUserSteps(points);
-  // Today's count is incomplete and would lower the average.
-  const userMean = calculateMean(
-    listUserSteps(points.filter(point => point.date < today))
+  // Both means cover the same days: those with a complete step count.
+  const completeDays = points.filter(
+    point => point.date < today && point.userValue !== null
   );
-  const buddyMean = calculateMean(points.map(point => point.buddyValue));
+  const userMean = calculateMean(listUserSteps(completeDays));
+  const buddyMean = calculateMean(completeDays.map(day => day.buddyValue));
   return [
     { value: formatOptional(userMean, formatInteger), label: 'you, a day' },
     {
@@ -108,7 +112,7 @@ function listStepStats(
 
 export function GraphSummary({ record, metric, points }: GraphSummaryProps) {
   const today = useToday();
-  const date = getCurrentDate(record.challenge, today);
+  const date = getLatestChallengeDate(record.challenge, today);
   const listStats = {
     weight: () => listWeightStats(record, date),
     waist: () => listWaistStats(record, date),

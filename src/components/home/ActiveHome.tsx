@@ -28,6 +28,7 @@ import { StageCelebration } from '../feedback/StageCelebration';
 import { SceneScreen } from '../scene/SceneScreen';
 import { ChallengeLinks } from './ChallengeLinks';
 import { FinalMatchButton } from './FinalMatchButton';
+import { HealthBanner } from './HealthBanner';
 import { HomeHeader } from './HomeHeader';
 import { LogButton } from './LogButton';
 import { SafetyWarning } from './SafetyWarning';
@@ -109,11 +110,13 @@ export function ActiveHome({ record }: ActiveHomeProps) {
       />
       {safetyConcern && <SafetyWarning concern={safetyConcern} />}
       <DailyNotices record={record} />
-      {day.isProvisional && (
+      {day.isProvisional ? (
         <TodayMatchCard
           day={day}
           buddyName={BUDDY_PROFILES[challenge.buddyId].name}
         />
+      ) : (
+        <HealthBanner />
       )}
       <ChallengeLinks challengeId={challenge.id} includesHistory />
       {isCheerOpen && (

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { getOccasionLine } from '../../domain/buddy/occasionLine';
 import type { ChallengeRecord } from '../../domain/challenge/types';
+import { findSafetyConcern } from '../../domain/trend/safety';
 import { useToday } from '../../hooks/useStoreValues';
 import { CharacterPair } from '../characters/CharacterPair';
 import { SpeechBubble } from '../characters/SpeechBubble';
@@ -13,6 +14,7 @@ import { ListRow } from '../ui/ListRow';
 import { ChallengeLinks } from './ChallengeLinks';
 import { HomeHeader } from './HomeHeader';
 import { NewChallengeButton } from './NewChallengeButton';
+import { SafetyWarning } from './SafetyWarning';
 
 interface EndedHomeProps {
   record: ChallengeRecord;
@@ -23,6 +25,7 @@ export function EndedHome({ record }: EndedHomeProps) {
   const { challenge, finalResult } = record;
   const navigation = useNavigation();
   const today = useToday();
+  const safetyConcern = findSafetyConcern(record, today);
 
   return (
     <SceneScreen
@@ -56,6 +59,7 @@ export function EndedHome({ record }: EndedHomeProps) {
           }
         />
       </ListCard>
+      {safetyConcern && <SafetyWarning concern={safetyConcern} />}
       <ProcessPanel record={record} />
       <ChallengeLinks challengeId={challenge.id} includesHistory />
     </SceneScreen>

@@ -4,9 +4,8 @@ import {
   useServices,
 } from '../../hooks/useAppRuntime';
 import { useConnectHealth } from '../../hooks/useConnectHealth';
+import { NO_DATA_NOTE } from '../match/matchLabels';
 import { Banner } from '../ui/Banner';
-
-const REASSURANCE = 'Days without data never count as a loss.';
 
 /** Renders nothing while health data can be read. */
 export function HealthBanner() {
@@ -29,7 +28,7 @@ export function HealthBanner() {
         <Banner
           icon="footsteps"
           tone="warning"
-          message={`${problem} ${REASSURANCE}`}
+          message={`${problem} ${NO_DATA_NOTE}`}
           action={{ label: 'Connect', onPress: connectHealth }}
         />
         {settingsDialog}
@@ -41,7 +40,7 @@ export function HealthBanner() {
     <Banner
       icon="footsteps"
       tone="warning"
-      message={`We couldn’t update your steps. ${REASSURANCE}`}
+      message={`We couldn’t update your steps. ${NO_DATA_NOTE}`}
       action={{ label: 'Retry', onPress: refreshToday }}
     />
   );

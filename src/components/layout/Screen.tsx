@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { type ScrollViewProps, StyleSheet, View } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-} from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN, SPACING } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
+import { ScreenFooter } from './ScreenFooter';
 
 export interface ScreenProps {
   /** Pinned below the status bar. */
@@ -85,19 +83,7 @@ export function Screen({
       ) : (
         children
       )}
-      {footer && (
-        <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View
-            style={[
-              styles.footer,
-              background,
-              { paddingBottom: insets.bottom + SPACING.sm },
-            ]}
-          >
-            {footer}
-          </View>
-        </KeyboardStickyView>
-      )}
+      {footer && <ScreenFooter>{footer}</ScreenFooter>}
     </View>
   );
 }
@@ -109,9 +95,4 @@ const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, gap: SPACING.md },
   contentAboveFooter: { paddingBottom: SPACING.sm },
-  footer: {
-    gap: SPACING.xs,
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingTop: SPACING.md,
-  },
 });

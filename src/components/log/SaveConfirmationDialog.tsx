@@ -23,7 +23,11 @@ function listSentences(
       `${formatKg(weightKg)} is ${formatKg(Math.abs(changeKg))} ${changeKg < 0 ? 'less' : 'more'} than you logged for ${formatDate(conflictingEntry.date)}.`
     );
   }
-  if (replacedWeight) {
+  if (replacedWeight?.weightKg === weightKg) {
+    sentences.push(
+      `Your weight for ${formatDate(date)} stays ${formatKg(weightKg)}.`
+    );
+  } else if (replacedWeight) {
     sentences.push(
       `${formatDate(date)} already has ${formatKg(replacedWeight.weightKg)}, which will be replaced with ${formatKg(weightKg)}.`
     );
@@ -32,6 +36,8 @@ function listSentences(
     sentences.push(
       `Your waist changes from ${formatCm(replacedWaist.waistCm)} to ${formatCm(waistCm)}.`
     );
+  } else if (replacedWeight && waistCm !== null) {
+    sentences.push(`A waist of ${formatCm(waistCm)} is added.`);
   }
   return sentences;
 }

@@ -10,6 +10,7 @@ import type { WaistEntry } from '../../domain/challenge/types';
 import { formatCm } from '../../domain/quantityText';
 import { useToday } from '../../hooks/useStoreValues';
 import { formatAge } from '../../utils/dateText';
+import { WAIST_HINT } from '../forms/fieldHints';
 import { FieldMessage } from '../forms/FieldMessage';
 import { MeasurementField } from '../forms/MeasurementField';
 import { Row } from '../layout/Row';
@@ -22,9 +23,6 @@ interface WaistCardProps {
   waistEntries: WaistEntry[];
   date: LocalDate;
 }
-
-export const WAIST_HINT =
-  'Measure just above your hip bones, after breathing out. Once a week is enough.';
 
 export function WaistCard({ control, waistEntries, date }: WaistCardProps) {
   const today = useToday();

@@ -9,7 +9,7 @@ import {
   listDates,
   type LocalDate,
 } from '../../domain/calendar';
-import { getCurrentDate } from '../../domain/challenge/timeline';
+import { getLatestChallengeDate } from '../../domain/challenge/timeline';
 import type { ChallengeRecord } from '../../domain/challenge/types';
 import { clampNumber } from '../../domain/numbers';
 import { useToday } from '../../hooks/useStoreValues';
@@ -66,7 +66,7 @@ export function WeekStrip({
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   // Pages are counted back from the latest date that can be logged.
-  const maxDate = getCurrentDate(challenge, today);
+  const maxDate = getLatestChallengeDate(challenge, today);
   const pageIndex = Math.floor(
     countDaysBetween(selectedDate, maxDate) / cellCount
   );

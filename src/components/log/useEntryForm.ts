@@ -8,7 +8,7 @@ import {
   entrySchema,
   type EntryTexts,
 } from '../../domain/challenge/formSchemas';
-import { getCurrentDate } from '../../domain/challenge/timeline';
+import { getLatestChallengeDate } from '../../domain/challenge/timeline';
 import type { ChallengeRecord } from '../../domain/challenge/types';
 import { formatDecimal } from '../../domain/quantityText';
 import { useToday } from '../../hooks/useStoreValues';
@@ -29,7 +29,7 @@ export function useEntryForm(
   record: ChallengeRecord,
   initialDate: LocalDate | undefined
 ) {
-  const currentDate = getCurrentDate(record.challenge, useToday());
+  const currentDate = getLatestChallengeDate(record.challenge, useToday());
   const [pinnedDate, setPinnedDate] = useState(initialDate);
   const date = clampDate(
     pinnedDate ?? currentDate,

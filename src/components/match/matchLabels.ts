@@ -2,6 +2,8 @@ import type { ChallengeDay } from '../../domain/match/challengeDays';
 import type { DailyMatch, MatchResult } from '../../domain/match/types';
 import type { BadgeProps } from '../ui/Badge';
 
+export const NO_DATA_NOTE = 'Days without data never count as a loss.';
+
 export const RESULT_BADGES: Record<MatchResult, BadgeProps> = {
   win: { label: 'Win', tone: 'success' },
   draw: { label: 'Draw', tone: 'neutral' },

@@ -43,7 +43,9 @@ export function BoutPanel({
           label={label}
           buddyName={buddyName}
           missingText="Not logged"
-          formatValue={formatValue}
+          formatValue={loss =>
+            loss < 0 ? `${formatValue(-loss)} up` : formatValue(loss)
+          }
         />
       ) : (
         <Text variant="small" color="neutral">
@@ -55,5 +57,5 @@ export function BoutPanel({
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: SPACING.sm, minHeight: 92, paddingVertical: SPACING.md },
+  panel: { gap: SPACING.sm, minHeight: 88, paddingVertical: 10 },
 });

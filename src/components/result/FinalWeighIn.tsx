@@ -11,6 +11,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useToday } from '../../hooks/useStoreValues';
 import { formatRelativeDate } from '../../utils/dateText';
 import { EntryRow } from '../days/EntryRow';
+import { HealthBanner } from '../home/HealthBanner';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/ListCard';
@@ -59,6 +60,7 @@ export function FinalWeighIn({ record }: FinalWeighInProps) {
           subtitle={formatEntryDate(waistEntry)}
         />
       </ListCard>
+      <HealthBanner />
       {!waistEntry && (
         <Banner
           icon="information-circle"

@@ -48,7 +48,12 @@ export function ResultLayout({
           <SpeechBubble testID="result-line" line={line} />
           <View>
             {hasConfetti && <Confetti />}
-            <CharacterPair record={record} userPose={pose} buddyPose={pose} />
+            <CharacterPair
+              record={record}
+              userPose={pose}
+              buddyPose={pose}
+              scale={0.84}
+            />
           </View>
         </>
       }

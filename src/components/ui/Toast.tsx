@@ -24,8 +24,10 @@ interface ToastContent {
 }
 
 const TOAST_CONFIG: ToastConfig = {
-  card: ({ props }: ToastConfigParams<ToastContent>) => (
-    <ToastCard {...props} />
+  // The library renders this type off screen until the first toast is shown.
+  success: () => null,
+  card: ({ props, isVisible }: ToastConfigParams<ToastContent>) => (
+    <ToastCard {...props} isVisible={isVisible} />
   ),
 };
 
@@ -55,11 +57,17 @@ export function ToastHost() {
   );
 }
 
-function ToastCard({ title, message, leading }: ToastContent) {
+function ToastCard({
+  title,
+  message,
+  leading,
+  isVisible,
+}: ToastContent & { isVisible: boolean }) {
   const colors = useColors();
   return (
     <Pressable
       testID="toast"
+      aria-hidden={!isVisible}
       accessible={false}
       tabIndex={-1}
       onPress={() => ToastMessage.hide()}

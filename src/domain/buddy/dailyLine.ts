@@ -1,5 +1,5 @@
 import type { LocalDate } from '../calendar';
-import { getCurrentDate } from '../challenge/timeline';
+import { getLatestChallengeDate } from '../challenge/timeline';
 import type { ChallengeRecord } from '../challenge/types';
 import { findSafetyConcern } from '../trend/safety';
 import { getTrendDirection } from '../trend/trendDirection';
@@ -25,7 +25,7 @@ export function hasDueLines(
   { challenge, buddyDays }: ChallengeRecord,
   today: LocalDate
 ): boolean {
-  const currentDate = getCurrentDate(challenge, today);
+  const currentDate = getLatestChallengeDate(challenge, today);
   return buddyDays.some(day => day.lineKey === null && day.date <= currentDate);
 }
 
@@ -35,7 +35,7 @@ export function assignLineKeys(
   today: LocalDate
 ): BuddyDay[] {
   const { challenge, buddyDays } = record;
-  const currentDate = getCurrentDate(challenge, today);
+  const currentDate = getLatestChallengeDate(challenge, today);
   const usedKeys = buddyDays.flatMap(day => day.lineKey ?? []);
   const assignedDays: BuddyDay[] = [];
 

@@ -12,7 +12,7 @@ import {
   subtractExactly,
   toTenths,
 } from '../numbers';
-import { getCurrentDate } from './timeline';
+import { getLatestChallengeDate } from './timeline';
 import type {
   Challenge,
   ChallengeRecord,
@@ -78,11 +78,14 @@ function findConflictingEntry(
   date: LocalDate,
   weightKg: number
 ): WeightEntry | undefined {
-  return filterByDateRange(
+  const nearbyEntries = filterByDateRange(
     entries,
     addCalendarDays(date, -PLAUSIBILITY_WINDOW_DAYS),
     addCalendarDays(date, PLAUSIBILITY_WINDOW_DAYS)
-  ).findLast(
+  );
+  // The entry being replaced may be a typo, so it counts only when it is the only one.
+  const otherEntries = nearbyEntries.filter(entry => entry.date !== date);
+  return (otherEntries.length > 0 ? otherEntries : nearbyEntries).findLast(
     entry =>
       Math.abs(subtractExactly(weightKg, entry.weightKg)) >
       MAX_PLAUSIBLE_CHANGE_KG
@@ -119,7 +122,7 @@ export function isWaistDue(
 ): boolean {
   const lastDate = waistEntries.at(-1)?.date ?? challenge.startDate;
   return (
-    countDaysBetween(lastDate, getCurrentDate(challenge, today)) >=
+    countDaysBetween(lastDate, getLatestChallengeDate(challenge, today)) >=
     WAIST_INTERVAL_DAYS
   );
 }

@@ -15,7 +15,7 @@ export function getDurationDays({ startDate, deadline }: Challenge): number {
  * Returns the latest date that a screen may show: the end date of an ended
  * challenge, otherwise `today` clamped to the challenge's period.
  */
-export function getCurrentDate(
+export function getLatestChallengeDate(
   challenge: Challenge,
   today: LocalDate
 ): LocalDate {
@@ -31,7 +31,10 @@ export function getDayIndex({ startDate }: Challenge, date: LocalDate): number {
 }
 
 export function countDaysLeft(challenge: Challenge, today: LocalDate): number {
-  return countDaysBetween(getCurrentDate(challenge, today), challenge.deadline);
+  return countDaysBetween(
+    getLatestChallengeDate(challenge, today),
+    challenge.deadline
+  );
 }
 
 export function isFinalMatchDue(

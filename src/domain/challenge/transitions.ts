@@ -3,6 +3,7 @@ import { generateBuddyDays } from '../buddy/buddyPlan';
 import { assignLineKeys } from '../buddy/dailyLine';
 import {
   addCalendarDays,
+  type DatedRow,
   findByDate,
   type LocalDate,
   toLocalDate,
@@ -11,7 +12,7 @@ import { freezeMatches, type MatchContext } from '../match/challengeDays';
 import { decideVerdict } from '../match/scoring';
 import { scoreWaistBout, scoreWeightBout } from './finalMatch';
 import { getProcessFigures } from './processFigures';
-import { getCurrentDate } from './timeline';
+import { getLatestChallengeDate } from './timeline';
 import type { Challenge, ChallengeRecord, ChallengeSetup } from './types';
 
 /** Returns an active challenge that starts on the local date of `now`. */
@@ -49,6 +50,32 @@ export function createChallengeRecord(
   return addDueLines(record, startDate);
 }
 
+/**
+ * Returns the challenge that replaces `previous` on day 0. A logged value is kept
+ * unless `setup` changes its start value, and the cheer unless it changes the buddy.
+ */
+export function createReplacementRecord(
+  previous: ChallengeRecord,
+  setup: ChallengeSetup,
+  now: Date
+): ChallengeRecord {
+  const record = createChallengeRecord(setup, previous.challenge.seed, now);
+  const selectSource = (key: 'startWeightKg' | 'startWaistCm' | 'buddyId') =>
+    setup[key] === previous.challenge[key] ? previous : record;
+  const moveToStartDate = <Row extends DatedRow>(row: Row) => ({
+    ...row,
+    date: record.challenge.startDate,
+  });
+  return {
+    ...record,
+    weightEntries:
+      selectSource('startWeightKg').weightEntries.map(moveToStartDate),
+    waistEntries:
+      selectSource('startWaistCm').waistEntries.map(moveToStartDate),
+    cheers: selectSource('buddyId').cheers.map(moveToStartDate),
+  };
+}
+
 /** Returns `record` with a line on every day that `today` has reached. */
 export function addDueLines(
   record: ChallengeRecord,
@@ -71,7 +98,7 @@ function endRecord(
   // After the clock has moved backward, the last entry can be later than today.
   const lastEntryDate = record.weightEntries.at(-1)?.date ?? context.today;
   const today = lastEntryDate > context.today ? lastEntryDate : context.today;
-  const endDate = getCurrentDate(record.challenge, today);
+  const endDate = getLatestChallengeDate(record.challenge, today);
   return {
     ...addDueLines(record, today),
     challenge: { ...record.challenge, status, endDate },

@@ -4,7 +4,7 @@ import {
   type LocalDate,
   toLocalDate,
 } from '../calendar';
-import { getCurrentDate } from '../challenge/timeline';
+import { getLatestChallengeDate } from '../challenge/timeline';
 import type { ChallengeRecord } from '../challenge/types';
 import { roundToTenth, sumValues } from '../numbers';
 import type { ActivityDay, ActivityReading } from './types';
@@ -31,7 +31,7 @@ export function listDatesToSync(
   record: ChallengeRecord,
   today: LocalDate
 ): LocalDate[] {
-  const currentDate = getCurrentDate(record.challenge, today);
+  const currentDate = getLatestChallengeDate(record.challenge, today);
   const firstResyncDate = addCalendarDays(today, -RESYNC_DAY_COUNT);
   const storedDays = indexByDate(record.activityDays);
   return record.buddyDays

@@ -1,6 +1,6 @@
 import type { BuddyDay } from '../buddy/types';
 import { indexByDate, type LocalDate } from '../calendar';
-import { getCurrentDate } from '../challenge/timeline';
+import { getLatestChallengeDate } from '../challenge/timeline';
 import type { ChallengeRecord, Verdict } from '../challenge/types';
 import { getFinalKcal, getFinalSteps } from './activity';
 import { scoreDailyMatch } from './dailyMatch';
@@ -43,7 +43,7 @@ export function listChallengeDays(
   record: ChallengeRecord,
   context: MatchContext
 ): ChallengeDay[] {
-  const currentDate = getCurrentDate(record.challenge, context.today);
+  const currentDate = getLatestChallengeDate(record.challenge, context.today);
   const isActive = record.challenge.status === 'active';
   const activityDays = indexByDate(record.activityDays);
   const frozenMatches = indexByDate(record.frozenMatches);

@@ -8,7 +8,7 @@ import {
   toInstant,
   toLocalDate,
 } from '../calendar';
-import { getCurrentDate } from '../challenge/timeline';
+import { getLatestChallengeDate } from '../challenge/timeline';
 import type { Challenge } from '../challenge/types';
 
 export const DEFAULT_REMINDER_TIME: LocalTime = '07:30';
@@ -40,7 +40,7 @@ export function planReminders(
   { time, hasEntryToday, challenge }: ReminderRequest,
   now: Date
 ): PlannedReminder[] {
-  const currentDate = getCurrentDate(challenge, toLocalDate(now));
+  const currentDate = getLatestChallengeDate(challenge, toLocalDate(now));
   const firstDate = hasEntryToday
     ? addCalendarDays(currentDate, 1)
     : currentDate;

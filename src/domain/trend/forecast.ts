@@ -4,7 +4,7 @@ import {
   DAYS_PER_WEEK,
   type LocalDate,
 } from '../calendar';
-import { countDaysLeft, getCurrentDate } from '../challenge/timeline';
+import { countDaysLeft, getLatestChallengeDate } from '../challenge/timeline';
 import type { WeightHistory } from '../challenge/types';
 import { clampNumber, roundToTenth } from '../numbers';
 import { fitTrendLine } from './regression';
@@ -37,7 +37,7 @@ export function forecastWeight(
   if (!latestEntry || missingDayCount > 0) {
     return { kind: 'needsMoreDays', missingDayCount };
   }
-  const currentDate = getCurrentDate(challenge, today);
+  const currentDate = getLatestChallengeDate(challenge, today);
   if (countDaysBetween(latestEntry.date, currentDate) > MAX_ENTRY_AGE_DAYS) {
     return { kind: 'needsRecentEntry' };
   }

@@ -6,7 +6,10 @@ import { RecordLoader } from '../../components/layout/RecordLoader';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { MatchFigures } from '../../components/match/MatchFigures';
-import { getScoreBadge } from '../../components/match/matchLabels';
+import {
+  getScoreBadge,
+  NO_DATA_NOTE,
+} from '../../components/match/matchLabels';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { CardHeader } from '../../components/ui/CardHeader';
@@ -46,10 +49,7 @@ function DayDetails({ record, date, title }: DayDetailsProps) {
   const distanceKm = findByDate(record.activityDays, date)?.distanceKm ?? null;
   const distanceNote =
     distanceKm === null ? null : `You walked ${formatKm(distanceKm)}.`;
-  const note =
-    day.match.result === 'no-data'
-      ? 'Days without data never count as a loss.'
-      : distanceNote;
+  const note = day.match.result === 'no-data' ? NO_DATA_NOTE : distanceNote;
 
   return (
     <Screen

@@ -61,7 +61,7 @@ function EntryForm({ record, initialDate }: EntryFormProps) {
     record,
     initialDate
   );
-  const { discardDialog, isSaved, closeSavedForm } = useDiscardGuard(
+  const { discardDialog, isLeaving, leaveWithoutPrompt } = useDiscardGuard(
     hasChanges,
     useGoBack()
   );
@@ -75,7 +75,7 @@ function EntryForm({ record, initialDate }: EntryFormProps) {
       message: reaction,
       leading: <BuddyAvatar buddyId={challenge.buddyId} />,
     });
-    closeSavedForm();
+    leaveWithoutPrompt();
   }, 'Couldn’t save your entry');
 
   const handleSave = form.handleSubmit(async values => {
@@ -89,11 +89,11 @@ function EntryForm({ record, initialDate }: EntryFormProps) {
     <Screen
       header={
         <ScreenHeader title="Log weight" backVariant="close">
-          {existingEntry && !isSaved && canDeleteEntry(challenge, date) && (
+          {existingEntry && !isLeaving && canDeleteEntry(challenge, date) && (
             <DeleteEntryButton
               entry={existingEntry}
               waistEntries={waistEntries}
-              onDeleted={closeSavedForm}
+              onDeleted={leaveWithoutPrompt}
             />
           )}
         </ScreenHeader>
@@ -101,7 +101,7 @@ function EntryForm({ record, initialDate }: EntryFormProps) {
       footer={
         <Button
           label="Save"
-          isBusy={isSaving || isSaved}
+          isBusy={isSaving || isLeaving}
           onPress={handleSave}
         />
       }

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { MeasurementField } from '../../components/forms/MeasurementField';
-import { WAIST_HINT } from '../../components/log/WaistCard';
+import { WAIST_HINT } from '../../components/forms/fieldHints';
 import { FurColorPicker } from '../../components/setup/FurColorPicker';
 import { SetupStep } from '../../components/setup/SetupStep';
 import { Card } from '../../components/ui/Card';

@@ -6,7 +6,7 @@ import {
 import {
   canEditSetup,
   countDaysLeft,
-  getCurrentDate,
+  getLatestChallengeDate,
   getDayIndex,
   isFinalMatchDue,
 } from '../timeline';
@@ -59,9 +59,9 @@ describe('a challenge abandoned on day 0', () => {
   const abandonedRecord = abandonRecord(record, buildMatchContext(0));
 
   test('stays on its end date', () => {
-    expect(getCurrentDate(abandonedRecord.challenge, '2027-02-01')).toBe(
-      '2027-01-08'
-    );
+    expect(
+      getLatestChallengeDate(abandonedRecord.challenge, '2027-02-01')
+    ).toBe('2027-01-08');
   });
 
   test('has no final match', () => {

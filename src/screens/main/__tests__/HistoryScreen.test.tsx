@@ -47,7 +47,7 @@ test('a free user sees the latest challenge and a count of the rest', async () =
   await openHistory();
 
   expect(listChallengeNames()).toEqual([
-    '10 days with Mochi, Jan 8 – Jan 18, 2027, Abandoned',
+    '11 days with Mochi, Jan 8 – Jan 18, 2027, Abandoned',
   ]);
   expect(getHeading('2 earlier challenges')).toBeOnTheScreen();
 });
@@ -56,7 +56,7 @@ test('a premium user sees every challenge with its verdict, newest first', async
   await openHistory('yearly');
 
   expect(listChallengeNames()).toEqual([
-    '10 days with Mochi, Jan 8 – Jan 18, 2027, Abandoned',
+    '11 days with Mochi, Jan 8 – Jan 18, 2027, Abandoned',
     '90 days with Dash, Jan 8 – Apr 8, 2027, Loss',
     '60 days with Mochi, Jan 8 – Mar 9, 2027, Win',
   ]);

@@ -104,3 +104,14 @@ describe('after a finished challenge', () => {
     expect(getHeading(heading)).toBeOnTheScreen();
   });
 });
+
+test('the safety warning stays after the challenge is abandoned', async () => {
+  await launchChallenge({ dayIndex: 10, weights: { 10: 65.5 } });
+  await pressControl('Settings');
+  await pressControl('Abandon challenge');
+
+  await pressControl('Abandon');
+
+  expect(getHeading('What’s next?')).toBeOnTheScreen();
+  expect(screen.getByText('Time to ease off')).toBeOnTheScreen();
+});

@@ -105,7 +105,7 @@ describe('Abandon challenge', () => {
     await pressControl('Abandon');
 
     expect(
-      screen.getByText('Ended early · 3 days with Mochi')
+      screen.getByText('Ended early · 4 days with Mochi')
     ).toBeOnTheScreen();
   });
 

@@ -2,9 +2,9 @@ import type { LinePool } from '../types';
 
 export const GREETINGS: LinePool = {
   kickoff:
-    'Biscuit, your new project partner. I made us a binder. We’re going to be great.',
+    'Biscuit, reporting for kickoff. I made us a binder. We’re going to be great.',
   handshake:
-    'Pleased to meet you. I know how to shake, and I have a good feeling about you.',
+    'We have a deal! I know how to shake, and I have a good feeling about you.',
   disclosure:
     'Full disclosure: I’m superb on weekdays and weak near waffles. Welcome aboard!',
   hired:

@@ -2,7 +2,7 @@ import type { LinePool } from '../types';
 
 export const GREETINGS: LinePool = {
   onYourMarks:
-    'Name’s Dash. Warmed up since birth. You’ll make a fine rival. On your marks!',
+    'I’ve been warmed up since birth, and you’re a fine rival. On your marks!',
   outOfRetirement:
     'I came out of retirement for this. Heard you’d signed up and grabbed my spikes.',
   laneFour:
