@@ -20,6 +20,7 @@ const REACH_BUDDY_STEP = [
 ];
 
 async function readHome(page) {
+  await page.locator('[aria-modal]').waitFor({ state: 'detached' });
   await page.getByText(/Final at midnight/).waitFor();
   return {
     line: await page.getByTestId('buddy-line').textContent(),
